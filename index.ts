@@ -1,0 +1,4 @@
+import { phone } from './src/device';
+import { start } from './src/start';
+
+start(phone);

@@ -1,0 +1,21 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+import { AlertKeeper } from '../screens/alerts/alert-keeper';
+import { CopyKeeper } from '../screens/backup/copy-keeper';
+import { PlanKeeper } from '../screens/plan/plan-keeper';
+import { useColors } from '../ui/theme';
+
+// A screen opened from a link still has the agenda under it.
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function RootLayout(): ReactNode {
+  const backgroundColor = useColors().ground;
+  return (
+    <>
+      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }} />
+      <AlertKeeper />
+      <PlanKeeper />
+      <CopyKeeper />
+    </>
+  );
+}

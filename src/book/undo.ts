@@ -1,0 +1,98 @@
+// Temporary triggers log each row as it was before a change, so no command writes its own inverse.
+import { LIST } from './rows';
+import type { Tx } from './tx';
+
+/** The tables that hold the shop's records, parents first. */
+export const BOOK_TABLES = [
+  'settings',
+  'barbers',
+  'services',
+  'clients',
+  'appointments',
+  'lines',
+  'exceptions',
+  'templates',
+  'outbox',
+  'waitlist',
+] as const;
+
+interface Table {
+  name: string;
+  columns: string[];
+  keys: string[];
+}
+
+const EVENTS = ['INSERT', 'UPDATE', 'DELETE'] as const;
+
+async function describeTables(tx: Tx): Promise<Table[]> {
+  const rows = await tx.all<{ owner: string; name: string; pk: number }>(
+    `SELECT t.name AS owner, c.name, c.pk FROM sqlite_schema t, pragma_table_info(t.name) c
+     WHERE t.type = 'table' AND t.name IN ${LIST} ORDER BY c.cid`,
+    [JSON.stringify(BOOK_TABLES)],
+  );
+  return BOOK_TABLES.map((name) => {
+    const own = rows.filter(({ owner }) => owner === name);
+    return { name, columns: own.map((column) => column.name), keys: own.filter(({ pk }) => pk > 0).map((column) => column.name) };
+  });
+}
+
+/** Starts logging. Primary keys never change, so a row is known by its key. */
+export async function watchTables(tx: Tx): Promise<void> {
+  await tx.run(
+    `CREATE TEMP TABLE IF NOT EXISTS undoLog
+     (seq INTEGER PRIMARY KEY AUTOINCREMENT, owner TEXT, key TEXT, was TEXT)`,
+  );
+  const pack = (row: string, columns: string[]): string => `json_array(${columns.map((column) => `${row}.${column}`).join()})`;
+  for (const { name, columns, keys } of await describeTables(tx)) {
+    for (const event of EVENTS) {
+      const entry = event === 'INSERT' ? `${pack('new', keys)}, NULL` : `${pack('old', keys)}, ${pack('old', columns)}`;
+      await tx.run(
+        `CREATE TEMP TRIGGER undo_${name}_${event} AFTER ${event} ON main.${name}
+         BEGIN INSERT INTO undoLog (owner, key, was) VALUES ('${name}', ${entry}); END`,
+      );
+    }
+  }
+}
+
+export async function unwatchTables(tx: Tx): Promise<void> {
+  for (const name of BOOK_TABLES) {
+    for (const event of EVENTS) await tx.run(`DROP TRIGGER undo_${name}_${event}`);
+  }
+}
+
+/** Puts every logged row back as it was before its first logged change. */
+export async function revertLogged(tx: Tx): Promise<void> {
+  await tx.run('PRAGMA defer_foreign_keys = ON');
+  const touched = await tx.all<{ owner: string; last: number }>('SELECT owner, max(seq) AS last FROM undoLog GROUP BY owner');
+  const unpack = (json: string, columns: string[]): string => columns.map((_, index) => `${json} ->> ${index}`).join();
+  const earliest = '(SELECT min(seq), key, was FROM undoLog WHERE owner = ? AND seq <= ? GROUP BY key)';
+  const tables = (await describeTables(tx)).flatMap((table) =>
+    touched.filter(({ owner }) => owner === table.name).map(({ last }) => ({ ...table, last })),
+  );
+  for (const { name, columns, last } of tables) {
+    await tx.run(
+      `INSERT INTO ${name} (${columns.join()}) SELECT ${unpack('was', columns)} FROM ${earliest} WHERE was IS NOT NULL
+       ON CONFLICT DO UPDATE SET ${columns.map((column) => `${column} = excluded.${column}`).join()}`,
+      [name, last],
+    );
+  }
+  // New rows go last, so that their cascades cannot reach a row that was just put back.
+  for (const { name, keys, last } of tables.reverse()) {
+    await tx.run(
+      `DELETE FROM ${name} WHERE (${keys.join()}) IN (SELECT ${unpack('key', keys)} FROM ${earliest} WHERE was IS NULL)`,
+      [name, last],
+    );
+  }
+}
+
+/** Drops the entries up to `previous` if newer ones exist, and returns the newest entry's number. */
+export async function keepLatestChange(tx: Tx, previous: number): Promise<number> {
+  const { last } = await tx.one<{ last: number | null }>('SELECT max(seq) AS last FROM undoLog');
+  if (last === null || last <= previous) return previous;
+  await tx.run('DELETE FROM undoLog WHERE seq <= ?', [previous]);
+  return last;
+}
+
+export async function forgetChanges(tx: Tx): Promise<void> {
+  await tx.run('DELETE FROM undoLog');
+}

@@ -1,0 +1,12 @@
+import { createContext, use, useMemo } from 'react';
+import type { Language } from '../domain/model';
+import type { Catalogue, Entries } from './catalogue';
+import { commonText } from './text/common';
+import { translator, type Common, type Translate } from './translate';
+
+export const LanguageContext = createContext<Language>('en');
+
+export function useText<Own extends Entries = Common>(text?: Catalogue<Own>): Translate<Own> {
+  const language = use(LanguageContext);
+  return useMemo(() => translator(text ?? (commonText as Catalogue as Catalogue<Own>), language), [text, language]);
+}

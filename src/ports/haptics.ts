@@ -1,0 +1,3 @@
+export interface Haptics {
+  play(kind: 'saved' | 'refused' | 'picked'): void;
+}

@@ -1,0 +1,51 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useState, type ReactNode } from 'react';
+import type { Book } from '../../book/book';
+import { QuestionHost } from '../../ui/ask';
+import { OverlayHost } from '../../ui/overlay';
+import { hideToast } from '../../ui/toast';
+import { AgendaDayProvider } from '../shared/agenda-day';
+import { BookContext } from '../shared/book';
+import { ClockProvider } from '../shared/clock';
+import { ShopProvider } from '../shared/shop';
+import { CrashBoundary } from './crash-boundary';
+
+// The book is local and announces its own changes, so nothing waits for a network or goes stale.
+// A read that fails reaches the recovery screen, since showing an empty day would be a lie.
+const READS = { networkMode: 'always', staleTime: Infinity, gcTime: 60_000, retry: false, throwOnError: true } as const;
+
+export function BookProvider({ book, children }: { book: Book; children: ReactNode }): ReactNode {
+  const [queries] = useState(() => new QueryClient({ defaultOptions: { queries: READS } }));
+
+  useEffect(
+    () =>
+      book.subscribe(({ records }) => {
+        // The toast on show may offer an Undo that this change has just ended.
+        if (records) hideToast();
+        const queryKey = records ? [] : ['device'];
+        queries.removeQueries({ queryKey, predicate: (query) => query.getObserversCount() === 0 });
+        void queries.invalidateQueries({ queryKey });
+      }),
+    [book, queries],
+  );
+
+  return (
+    <BookContext value={book}>
+      <QueryClientProvider client={queries}>
+        <ClockProvider>
+          <ShopProvider>
+            {/* Inside the shop, a crash can be explained in the shop's language. */}
+            <CrashBoundary>
+              <AgendaDayProvider>
+                <OverlayHost>
+                  {children}
+                  <QuestionHost />
+                </OverlayHost>
+              </AgendaDayProvider>
+            </CrashBoundary>
+          </ShopProvider>
+        </ClockProvider>
+      </QueryClientProvider>
+    </BookContext>
+  );
+}

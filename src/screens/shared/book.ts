@@ -1,0 +1,39 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { createContext } from 'react';
+import type { Book } from '../../book/book';
+import type { Operation } from '../../book/tx';
+import { useProvided } from './provided';
+
+export const BookContext = createContext<Book | null>(null);
+
+export const useBook = (): Book => useProvided(BookContext);
+
+// Minifiers reuse function names, so a query is keyed by its identity.
+const queryIds = new Map<unknown, number>();
+
+function idOf(query: unknown): number | undefined {
+  if (!queryIds.has(query)) queryIds.set(query, queryIds.size);
+  return queryIds.get(query);
+}
+
+interface ReadOptions {
+  /** Shows the last answer while a new input is read. For searches; never for a different record. */
+  keepPrevious?: boolean;
+  /** Every read follows the records. These also follow each new minute, or facts about this phone. */
+  follows?: 'clock' | 'device';
+  /** False keeps the last answer and reads nothing, as for a costly screen that is out of sight. */
+  enabled?: boolean;
+}
+
+/** The answer of a module-level query, kept current. Undefined until it first arrives. */
+export function useRead<Output>(query: Operation<void, Output>): Output | undefined;
+export function useRead<Input, Output>(query: Operation<Input, Output>, input: NoInfer<Input>, options?: ReadOptions): Output | undefined;
+export function useRead<Input, Output>(query: Operation<Input, Output>, input?: Input, options: ReadOptions = {}): Output | undefined {
+  const book = useBook();
+  return useQuery({
+    queryKey: [options.follows ?? 'records', idOf(query), input],
+    queryFn: () => book.read(query, input as Input),
+    enabled: options.enabled,
+    placeholderData: options.keepPrevious ? keepPreviousData : undefined,
+  }).data;
+}

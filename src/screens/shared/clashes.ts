@@ -1,0 +1,50 @@
+import { findClashes, type Clash } from '../../book/clashes';
+import type { Placement } from '../../domain/busy';
+import { dayOf } from '../../domain/time';
+import { pickerText } from '../../i18n/text/pickers';
+import { useText } from '../../i18n/use-text';
+import { choose } from '../../ui/ask';
+import type { ToastAction } from '../../ui/toast';
+import { useBook } from './book';
+import { useNaming } from './naming';
+import { useFormat } from './shop';
+import { useReportFailure } from './write';
+
+/** "This time is already taken by Ana (10:00–10:50)". */
+export function useClashSentence(): (clash: Pick<Clash, 'taken'>) => string {
+  const t = useText(pickerText);
+  const naming = useNaming();
+  const format = useFormat();
+  return ({ taken }) => t('taken', { client: naming.client(taken.client), span: format.span(taken) });
+}
+
+interface CheckOptions {
+  /** Other things to point out before saving, such as closed days. */
+  warnings?: readonly string[];
+  /** A third way out, such as the waitlist. */
+  instead?: ToastAction;
+}
+
+/** Lists any clashes and asks. Resolves to true when the change should be saved. */
+export function useClashCheck(): (placements: readonly Placement[], options?: CheckOptions) => Promise<boolean> {
+  const t = useText(pickerText);
+  const book = useBook();
+  const naming = useNaming();
+  const format = useFormat();
+  const sentence = useClashSentence();
+  const reportFailure = useReportFailure();
+
+  return async (placements, { warnings = [], instead } = {}) => {
+    const clashes = await book.read(findClashes, placements).catch(reportFailure);
+    if (!clashes) return false;
+    if (clashes.length + warnings.length === 0) return true;
+    const which = ({ start }: Placement): string => (placements.length > 1 ? `${naming.date(dayOf(start))}, ${format.time(start)}: ` : '');
+    const answer = await choose({
+      title: t(warnings.length > 0 ? 'beforeSaving' : 'clashTitle'),
+      lines: [...clashes.map((clash) => which(clash.placement) + sentence(clash)), ...warnings],
+      answers: [{ label: t('saveAnyway'), value: 'save' }, { label: t('change'), value: 'change' }, ...(instead ? [{ label: instead.label, value: 'instead' }] : [])],
+    });
+    if (answer === 'instead') await instead?.onPress();
+    return answer === 'save';
+  };
+}

@@ -1,0 +1,62 @@
+import { router } from 'expo-router';
+import { useCallback } from 'react';
+import type { Operation } from '../../book/tx';
+import { Refusal } from '../../domain/refusal';
+import { refusalText } from '../../i18n/text/refusals';
+import { useText } from '../../i18n/use-text';
+import { showToast, type ToastAction } from '../../ui/toast';
+import { useBook } from './book';
+import { usePorts } from './ports';
+
+interface WriteOptions<Output> {
+  /** Shown with Undo once saved. Without it the write is silent. */
+  done?: string | ((value: Output) => string);
+  /** A next step, offered beside Undo. */
+  offer?: ToastAction;
+}
+
+/** Resolves to null after a failure, which the user has by then been told about. */
+export type Write = <Input, Output>(
+  command: Operation<Input, Output>,
+  input: NoInfer<Input>,
+  options?: WriteOptions<Output>,
+) => Promise<{ value: Output } | null>;
+
+/** Tells the user why a write was not saved. */
+export function useReportFailure(): (error: unknown) => void {
+  const t = useText(refusalText);
+  const { haptics } = usePorts();
+  return useCallback(
+    (error) => {
+      const fault = /disk is full|SQLITE_FULL/.test(String(error)) ? 'diskFull' : 'notSaved';
+      const code = error instanceof Refusal ? error.code : fault;
+      const upgrade = { label: t('upgrade'), onPress: () => router.push('/plan') };
+      haptics.play('refused');
+      showToast({ text: t(code), failed: true, actions: code.endsWith('Limit') ? [upgrade] : [] });
+    },
+    [t, haptics],
+  );
+}
+
+export function useWrite(): Write {
+  const t = useText();
+  const book = useBook();
+  const { haptics } = usePorts();
+  const reportFailure = useReportFailure();
+
+  return useCallback(
+    async (command, input, { done, offer } = {}) => {
+      const written = await book.write(command, input).catch(reportFailure);
+      if (!written) return null;
+      const { value, undo } = written;
+      if (done !== undefined) {
+        const actions = offer ? [offer] : [];
+        if (undo) actions.push({ label: t('undo'), onPress: () => undo().then(() => showToast({ text: t('undone') }), reportFailure) });
+        haptics.play('saved');
+        showToast({ text: typeof done === 'string' ? done : done(value), actions });
+      }
+      return { value };
+    },
+    [t, book, haptics, reportFailure],
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { typography, useColors, type Tone, type Variant } from './theme';
+
+interface TextProps extends NativeTextProps {
+  variant?: Variant;
+  tone?: Tone;
+  center?: boolean;
+  /** Takes the spare width of an `Inline`, and wraps inside it. */
+  grow?: boolean;
+  struck?: boolean;
+}
+
+// Text that is already large reads well with less growth, and would otherwise push its row off screen.
+const LARGEST_SCALED = 36;
+
+export function Text({ variant = 'body', tone = 'ink', center, grow, struck, style, ...props }: TextProps): ReactNode {
+  const colors = useColors();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={Math.max(1.2, LARGEST_SCALED / typography[variant].fontSize)}
+      {...props}
+      style={[
+        typography[variant],
+        { color: colors[tone], flexShrink: 1 },
+        center && { textAlign: 'center' },
+        grow && { flexGrow: 1, flexBasis: 0 },
+        struck && { textDecorationLine: 'line-through' },
+        style,
+      ]}
+    />
+  );
+}
