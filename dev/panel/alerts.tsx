@@ -1,0 +1,3 @@
+export function AlertsPanel(): null {
+  return null;
+}

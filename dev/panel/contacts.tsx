@@ -1,0 +1,3 @@
+export function ContactsPanel(): null {
+  return null;
+}

@@ -1,0 +1,40 @@
+import { reloadAppAsync } from 'expo';
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { Button } from '../../src/ui/button';
+import { Section } from '../../src/ui/layout';
+import { Text } from '../../src/ui/text';
+import { inBrowser } from '../ports';
+import { loadSampleShop, rewriteBook } from '../rewrite-book';
+import { replaceRows } from '../sample/load';
+import { AlertsPanel } from './alerts';
+import { ContactsPanel } from './contacts';
+import { OutsidePanel } from './outside';
+import { SpeechPanel } from './speech';
+import { VendorsPanel } from './vendors';
+
+const restart = (): Promise<void> => reloadAppAsync();
+
+export function Panel(): ReactNode {
+  return (
+    <ScrollView role="complementary" aria-label="Dev tools" contentContainerStyle={{ paddingBottom: 48 }}>
+      <Section inset>
+        <Text variant="heading">Dev tools</Text>
+        <Text variant="caption" tone="muted">
+          None of this is in the release. The first two buttons replace every record in the book.
+        </Text>
+        <Button label="Load a sample shop" onPress={() => loadSampleShop().then(restart)} />
+        <Button label="Clear the app" onPress={() => rewriteBook(replaceRows, { device: [] }).then(restart)} />
+      </Section>
+      <VendorsPanel />
+      {inBrowser && (
+        <>
+          <SpeechPanel />
+          <AlertsPanel />
+          <ContactsPanel />
+          <OutsidePanel />
+        </>
+      )}
+    </ScrollView>
+  );
+}

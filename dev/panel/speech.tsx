@@ -1,0 +1,3 @@
+export function SpeechPanel(): null {
+  return null;
+}

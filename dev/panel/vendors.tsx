@@ -1,0 +1,3 @@
+export function VendorsPanel(): null {
+  return null;
+}

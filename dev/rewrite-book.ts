@@ -1,0 +1,23 @@
+import { create } from 'zustand';
+import { openBook } from '../src/book/open';
+import type { Operation } from '../src/book/tx';
+import { opened, ports } from './ports';
+import { loadSample } from './sample/load';
+import { SIZES } from './sample/sizes';
+
+export const useRewriting = create(() => false);
+
+/** Stops the app and replaces its records. The caller then reloads. */
+export async function rewriteBook<Input>(command: Operation<Input, void>, input: Input): Promise<void> {
+  useRewriting.setState(true);
+  // Lets the screens unmount before their connection goes.
+  await new Promise((resolve) => setTimeout(resolve, 50));
+  await (await opened.db)?.close();
+  const book = await openBook(ports, { region: ports.system.region(), shopName: '-', barberName: '-' });
+  await book.replace(command, input);
+  await book.close();
+}
+
+export async function loadSampleShop(size: keyof typeof SIZES = 'sample'): Promise<void> {
+  await rewriteBook(loadSample, SIZES[size]);
+}

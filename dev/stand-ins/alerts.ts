@@ -1,0 +1,3 @@
+import type { Alerts } from '../../src/ports/alerts';
+
+export const alerts: Alerts = {};

@@ -1,0 +1,3 @@
+import type { Contacts } from '../../src/ports/contacts';
+
+export const contacts: Contacts = {};

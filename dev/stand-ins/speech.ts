@@ -1,0 +1,3 @@
+import type { Speech } from '../../src/ports/speech';
+
+export const speech: Speech = {};

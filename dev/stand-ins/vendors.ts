@@ -1,0 +1,3 @@
+import type { Vendors } from '../../src/ports/vendors';
+
+export const vendors: Vendors = {};

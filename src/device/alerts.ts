@@ -1,0 +1,3 @@
+import type { Alerts } from '../ports/alerts';
+
+export const alerts: Alerts = {};

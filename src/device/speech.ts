@@ -1,0 +1,3 @@
+import type { Speech } from '../ports/speech';
+
+export const speech: Speech = {};

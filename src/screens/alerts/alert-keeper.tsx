@@ -1,0 +1,3 @@
+export function AlertKeeper(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CopyKeeper(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PlanKeeper(): null {
+  return null;
+}
