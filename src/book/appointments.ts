@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 import { totalDuration, totalPrice } from '../domain/lines';
-import { PAYMENT_METHODS, STATUSES, type Appointment, type Line, type Status } from '../domain/model';
+import { STATUSES, type Appointment, type Line, type Status } from '../domain/model';
 import { Refusal } from '../domain/refusal';
-import { draftSchema, price, valid, type Draft } from '../domain/schemas';
+import { draftSchema, paymentSchema, valid, type Draft } from '../domain/schemas';
 import { DAY, dayOf, type WallTime } from '../domain/time';
 import { getBooking } from './bookings';
 import { addClient } from './clients';
@@ -52,8 +52,10 @@ async function endWait(tx: Tx, { clientId, start }: Drafted): Promise<void> {
 
 const RATE_IF_DONE = `iif(status = 'done', (SELECT commissionRate FROM barbers WHERE id = barberId), NULL)`;
 
+export type Edit = Partial<Draft> & { id: string };
+
 /** Changes the given fields. Lines that are not given keep their snapshots. */
-export async function editAppointment(tx: Tx, { id, ...changes }: Partial<Draft> & { id: string }): Promise<void> {
+export async function editAppointment(tx: Tx, { id, ...changes }: Edit): Promise<void> {
   const saved = await getBooking(tx, id);
   if (!saved) throw new Refusal('missing');
   const lengthMin = saved.lines.length === 0 ? saved.end - saved.start : undefined;
@@ -72,15 +74,13 @@ export async function editAppointment(tx: Tx, { id, ...changes }: Partial<Draft>
   if (!samePlan && saved.status === 'booked') await endWait(tx, fields);
 }
 
-export interface Move {
-  id: string;
-  start: WallTime;
-  barberId?: string;
-}
-
-export async function moveAppointments(tx: Tx, moves: readonly Move[]): Promise<void> {
-  for (const { id, start, barberId } of moves) {
-    await editAppointment(tx, barberId ? { id, start, barberId } : { id, start });
+/** A new client named in several of the edits is created once. */
+export async function editAppointments(tx: Tx, edits: readonly Edit[]): Promise<void> {
+  let newClientId: string | undefined;
+  for (const edit of edits) {
+    const { client } = edit;
+    const isNew = typeof client === 'object' && client !== null;
+    await editAppointment(tx, isNew ? { ...edit, client: (newClientId ??= await addClient(tx, client)) } : edit);
   }
 }
 
@@ -95,7 +95,10 @@ export async function setStatus(tx: Tx, { ids, status }: { ids: readonly string[
   ]);
 }
 
-const paymentSchema = v.object({ paymentMethod: v.nullable(v.picklist(PAYMENT_METHODS)), tip: price });
+export async function closeDay(tx: Tx, ids: Record<'done' | 'noshow', readonly string[]>): Promise<void> {
+  await setStatus(tx, { ids: ids.done, status: 'done' });
+  await setStatus(tx, { ids: ids.noshow, status: 'noshow' });
+}
 
 export const recordPayment = (tx: Tx, { id, ...payment }: Pick<Appointment, 'id' | 'paymentMethod' | 'tip'>): Promise<void> =>
   update(tx, 'appointments', id, { ...valid(paymentSchema, payment), updatedAt: tx.stamp });

@@ -1,8 +1,12 @@
-import { availability, freeSlots, type Availability, type Slot } from '../domain/availability';
-import type { Exception, Shop, Timing } from '../domain/model';
-import { at, type DayRange } from '../domain/time';
+import { availability, freeSlots, type Availability, type Diary, type Slot } from '../domain/availability';
+import type { Placement } from '../domain/busy';
+import { shortestService } from '../domain/lines';
+import type { Shop, Timing } from '../domain/model';
+import { subtract } from '../domain/spans';
+import { at, dayOf, type DayRange } from '../domain/time';
 import { skippedSpans } from '../domain/zone';
-import { bookingsDuring } from './bookings';
+import { placementsDuring } from './bookings';
+import { exceptionsOn } from './exceptions';
 import { readShop } from './shop';
 import type { Tx } from './tx';
 
@@ -13,17 +17,32 @@ export interface AvailabilityQuery extends DayRange {
   ignoreId?: string;
 }
 
-async function availabilityIn(tx: Tx, shop: Shop, { from, to, barberId, ignoreId }: AvailabilityQuery): Promise<Availability[]> {
-  // The day after is read too, since a late slot's clean-up can run into it.
-  const bookings = await bookingsDuring(tx, { start: at(from), end: at(to + 2) });
-  return availability({
+async function emptyDiary(tx: Tx, shop: Shop, { from, to, barberId }: AvailabilityQuery): Promise<Diary> {
+  return {
     from,
     to,
     week: shop.settings.week,
     barbers: shop.barbers.filter(({ id, active }) => active && id === (barberId ?? id)),
-    exceptions: await tx.all<Exception>('SELECT * FROM exceptions WHERE end > ? AND start < ?', [at(from), at(to + 1)]),
-    bookings: bookings.filter(({ id }) => id !== ignoreId),
+    exceptions: await exceptionsOn(tx, { from, to }),
+    bookings: [],
     skipped: skippedSpans({ from, to }, tx.zone),
+  };
+}
+
+async function availabilityIn(tx: Tx, shop: Shop, query: AvailabilityQuery): Promise<Availability[]> {
+  // The day after is read too, since a late slot's clean-up can run into it.
+  const taken = await placementsDuring(tx, { start: at(query.from), end: at(query.to + 2) });
+  return availability({ ...(await emptyDiary(tx, shop, query)), bookings: taken.filter(({ id }) => id !== query.ignoreId) });
+}
+
+/** Those of the placements that do not lie wholly in their barber's open time. */
+export async function outsideHours(tx: Tx, placements: readonly Placement[]): Promise<Placement[]> {
+  if (placements.length === 0) return [];
+  const days = placements.flatMap(({ start, end }) => [dayOf(start), dayOf(end)]);
+  const hours = availability(await emptyDiary(tx, await readShop(tx), { from: Math.min(...days), to: Math.max(...days) }));
+  return placements.filter((placement) => {
+    const near = hours.filter(({ day, barberId }) => barberId === placement.barberId && Math.abs(day - dayOf(placement.start)) <= 1);
+    return subtract([placement], near.flatMap(({ open }) => open)).length > 0;
   });
 }
 
@@ -41,14 +60,11 @@ export interface SlotQuery extends AvailabilityQuery {
 export async function findFreeSlots(tx: Tx, query: SlotQuery): Promise<Slot[]> {
   const shop = await readShop(tx);
   const stepMin = shop.settings.slotStepMin;
-  const shortest = shop.services
-    .filter(({ active }) => active)
-    .sort((a, b) => a.durationMin - b.durationMin || a.cleanupMin - b.cleanupMin)
-    .slice(0, 1);
+  const shortest = shortestService(shop.services);
   return freeSlots(await availabilityIn(tx, shop, query), {
-    lines: query.lines ?? shortest,
+    lines: query.lines ?? (shortest ? [shortest] : []),
     stepMin,
     now: tx.now,
-    usableMin: shortest[0]?.durationMin ?? stepMin,
+    usableMin: shortest?.durationMin ?? stepMin,
   });
 }

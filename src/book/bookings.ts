@@ -1,3 +1,4 @@
+import type { Placement } from '../domain/busy';
 import type { Booking, ClientSummary, Line } from '../domain/model';
 import { MAX_CLEANUP_MIN, MAX_LINES } from '../domain/schemas';
 import type { Span } from '../domain/spans';
@@ -6,12 +7,13 @@ import type { SqlValue } from '../ports/database';
 import { LIST, type Stored } from './rows';
 import type { Tx } from './tx';
 
+const TIMING = `'durationMin', durationMin, 'processingAfterMin', processingAfterMin,
+  'processingMin', processingMin, 'cleanupMin', cleanupMin`;
+
 const SELECT_BOOKINGS = `
   SELECT a.*,
     (SELECT json_group_array(json_object(
-        'serviceId', serviceId, 'name', name, 'durationMin', durationMin, 'price', price,
-        'processingAfterMin', processingAfterMin, 'processingMin', processingMin,
-        'cleanupMin', cleanupMin) ORDER BY position)
+        'serviceId', serviceId, 'name', name, 'price', price, ${TIMING}) ORDER BY position)
       FROM lines WHERE appointmentId = a.id) AS lines,
     (SELECT json_object('id', id, 'name', name, 'phone', phone, 'rating', rating,
         'deleted', json(iif(deleted, 'true', 'false')))
@@ -42,12 +44,22 @@ export const bookingsOn = (tx: Tx, { from, to }: DayRange): Promise<Booking[]> =
 // No booking keeps a barber busy for longer. The bound keeps the index from scanning all history.
 const LONGEST_REACH = DAY + MAX_LINES * MAX_CLEANUP_MIN;
 
+const DURING = `
+  WHERE a.start > ?1 - ${LONGEST_REACH} AND a.start < ?2 AND a.status <> 'cancelled'
+    AND (a.end > ?1 OR a.end + (SELECT total(cleanupMin) FROM lines WHERE appointmentId = a.id) > ?1)
+  ORDER BY a.start`;
+
 /** The bookings, cancelled ones aside, whose time or clean-up reaches into the span. */
-export const bookingsDuring = (tx: Tx, { start, end }: Span): Promise<Booking[]> =>
-  selectBookings(
-    tx,
-    `WHERE a.start > ?1 - ${LONGEST_REACH} AND a.start < ?2 AND a.status <> 'cancelled'
-       AND (a.end > ?1 OR a.end + (SELECT total(cleanupMin) FROM lines WHERE appointmentId = a.id) > ?1)
-     ORDER BY a.start`,
+export const bookingsDuring = (tx: Tx, { start, end }: Span): Promise<Booking[]> => selectBookings(tx, DURING, [start, end]);
+
+/** The same, with only what decides busy time. Lines are left out unless one has processing or clean-up. */
+export async function placementsDuring(tx: Tx, { start, end }: Span): Promise<Placement[]> {
+  const { json } = await tx.one<{ json: string }>(
+    `SELECT json_group_array(json_object('id', id, 'barberId', barberId, 'start', start, 'end', end, 'lines',
+       json(coalesce((SELECT json_group_array(json_object(${TIMING}) ORDER BY position)
+         FROM lines WHERE appointmentId = a.id HAVING total(processingMin + cleanupMin) > 0), '[]')))) AS json
+     FROM appointments a ${DURING}`,
     [start, end],
   );
+  return JSON.parse(json) as Placement[];
+}

@@ -1,7 +1,7 @@
 // Each field's rule stands here once, for forms, commands and backups. Messages are refusal codes.
 import * as v from 'valibot';
 import { hoursFault } from './hours';
-import { LANGUAGES, MESSAGING_APPS, RATINGS, SLOT_STEPS } from './model';
+import { LANGUAGES, MESSAGING_APPS, PAYMENT_METHODS, RATINGS, SLOT_STEPS } from './model';
 import { MAX_PRICE } from './money';
 import { Refusal, type RefusalCode } from './refusal';
 import { wellFormed } from './text';
@@ -125,6 +125,8 @@ export const draftSchema = v.object({
   lengthMin: v.optional(whole(1, DAY, 'overADay')),
   notes: v.optional(notes, ''),
 });
+
+export const paymentSchema = v.object({ paymentMethod: v.nullable(v.picklist(PAYMENT_METHODS)), tip: price });
 
 export type Draft = v.InferInput<typeof draftSchema>;
 export type BarberInput = v.InferInput<typeof barberSchema>;

@@ -1,4 +1,4 @@
-import { Fragment, useEffect, type ReactNode } from 'react';
+import { Fragment, useEffect, type ComponentType, type ReactNode } from 'react';
 import { create } from 'zustand';
 import { Button } from './button';
 import { Column } from './layout';
@@ -19,6 +19,10 @@ export function ask<Answer>(render: (answer: (value: Answer | null) => void) => 
     useQuestions.setState(({ open }) => ({ open: [...open, { id, sheet }] }));
   });
 }
+
+/** Shows a sheet that takes an `onClose`, and waits until it closes. */
+export const openSheet = <Props extends { onClose: () => void }>(Content: ComponentType<Props>, props: Omit<Props, 'onClose'>): Promise<unknown> =>
+  ask((answer) => <Content {...(props as Props)} onClose={() => answer(null)} />);
 
 interface Question {
   title: string;

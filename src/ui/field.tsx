@@ -50,14 +50,23 @@ export function FieldError({ children }: { children: string | undefined }): Reac
   );
 }
 
+/** A caption over a control that carries its own name for screen readers. */
+export function Labelled({ label, children }: { label: string; children: ReactNode }): ReactNode {
+  return (
+    <Column gap="xs">
+      <Text variant="label" tone="muted" aria-hidden>
+        {label}
+      </Text>
+      {children}
+    </Column>
+  );
+}
+
 export type FieldProps = InputProps & { hint?: string };
 
 export function Field({ hint, ...input }: FieldProps): ReactNode {
   return (
-    <Column gap="xs">
-      <Text variant="label" tone="muted" aria-hidden>
-        {input.label}
-      </Text>
+    <Labelled label={input.label}>
       <Input {...input} />
       <FieldError>{input.error}</FieldError>
       {!input.error && !!hint && (
@@ -65,7 +74,7 @@ export function Field({ hint, ...input }: FieldProps): ReactNode {
           {hint}
         </Text>
       )}
-    </Column>
+    </Labelled>
   );
 }
 

@@ -30,12 +30,14 @@ interface ScreenProps {
   /** The main action. It stays in view above the keyboard. */
   footer?: ReactNode;
   floating?: ReactNode;
+  /** Sits at the very bottom, under the footer. */
+  below?: ReactNode;
   /** Turn off when the content is a list that scrolls by itself. */
   scroll?: boolean;
   children: ReactNode;
 }
 
-export function Screen({ title, tab, actions, footer, floating, scroll = true, children }: ScreenProps): ReactNode {
+export function Screen({ title, tab, actions, footer, floating, below, scroll = true, children }: ScreenProps): ReactNode {
   const t = useText();
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -74,6 +76,7 @@ export function Screen({ title, tab, actions, footer, floating, scroll = true, c
           </Column>
         </KeyboardStickyView>
       )}
+      {below}
     </Column>
   );
 }

@@ -41,6 +41,7 @@ export const radius = { tag: 5, control: 10, sheet: 20, round: 999 } as const;
 /** The smallest thing a wet thumb can hit. */
 export const TARGET = 48;
 export const MOTION_MS = 180;
+export const HOLD_MS = 300;
 export const FLOATING_SHADOW = '0 3px 10px rgba(33, 20, 10, 0.22)';
 
 const REGULAR = 'PublicSans_400Regular';
@@ -58,6 +59,7 @@ export const typography = {
   label: { fontFamily: SEMIBOLD, fontSize: 14, lineHeight: 20 },
   caption: { fontFamily: REGULAR, fontSize: 14, lineHeight: 20 },
   small: { fontFamily: SEMIBOLD, fontSize: 12, lineHeight: 16 },
+  fine: { fontFamily: REGULAR, fontSize: 12, lineHeight: 16 },
 } satisfies Record<string, TextStyle>;
 
 export type Variant = keyof typeof typography;

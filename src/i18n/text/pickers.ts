@@ -10,6 +10,8 @@ export const pickerText = catalogue('pickers', {
   nothingFound: { en: 'Nothing found', es: 'Sin resultados', pt: 'Nada encontrado' },
   searchClients: { en: 'Search by name or phone', es: 'Busca por nombre o teléfono', pt: 'Busque por nome ou telefone' },
   addAsClient: { en: 'Add “{{name}}” as a new client', es: 'Añadir a «{{name}}» como cliente', pt: 'Adicionar “{{name}}” como cliente' },
+  withProcessing: { en: '{{time}} processing', es: '{{time}} de espera', pt: '{{time}} de pausa' },
+  withCleanup: { en: '{{time}} clean-up', es: '{{time}} de limpieza', pt: '{{time}} de limpeza' },
   showMore: { en: '{{number}} more', es: '{{number}} más', pt: 'Mais {{number}}' },
 
   discardTitle: { en: 'Discard your changes?', es: '¿Descartar los cambios?', pt: 'Descartar as alterações?' },

@@ -1,3 +1,4 @@
+import { outsideHours } from '../../book/availability';
 import { findClashes, type Clash } from '../../book/clashes';
 import type { Placement } from '../../domain/busy';
 import { dayOf } from '../../domain/time';
@@ -19,8 +20,8 @@ export function useClashSentence(): (clash: Pick<Clash, 'taken'>) => string {
 }
 
 interface CheckOptions {
-  /** Other things to point out before saving, such as closed days. */
-  warnings?: readonly string[];
+  /** Whether to list, among several placements, those outside working hours. A single one's form already shows that. */
+  hours?: boolean;
   /** A third way out, such as the waitlist. */
   instead?: ToastAction;
 }
@@ -34,14 +35,17 @@ export function useClashCheck(): (placements: readonly Placement[], options?: Ch
   const sentence = useClashSentence();
   const reportFailure = useReportFailure();
 
-  return async (placements, { warnings = [], instead } = {}) => {
-    const clashes = await book.read(findClashes, placements).catch(reportFailure);
-    if (!clashes) return false;
-    if (clashes.length + warnings.length === 0) return true;
-    const which = ({ start }: Placement): string => (placements.length > 1 ? `${naming.date(dayOf(start))}, ${format.time(start)}: ` : '');
+  return async (placements, { hours = true, instead } = {}) => {
+    if (placements.length === 0) return true;
+    const several = placements.length > 1;
+    const found = await Promise.all([book.read(findClashes, placements), book.read(outsideHours, several && hours ? placements : [])]).catch(reportFailure);
+    if (!found) return false;
+    const [clashes, closed] = found;
+    if (clashes.length + closed.length === 0) return true;
+    const which = ({ start }: Placement): string => (several ? `${naming.date(dayOf(start))}, ${format.time(start)}: ` : '');
     const answer = await choose({
-      title: t(warnings.length > 0 ? 'beforeSaving' : 'clashTitle'),
-      lines: [...clashes.map((clash) => which(clash.placement) + sentence(clash)), ...warnings],
+      title: t(closed.length > 0 ? 'beforeSaving' : 'clashTitle'),
+      lines: [...clashes.map((clash) => which(clash.placement) + sentence(clash)), ...closed.map((placement) => which(placement) + t('outsideHours'))],
       answers: [{ label: t('saveAnyway'), value: 'save' }, { label: t('change'), value: 'change' }, ...(instead ? [{ label: instead.label, value: 'instead' }] : [])],
     });
     if (answer === 'instead') await instead?.onPress();

@@ -1,5 +1,5 @@
 import { updateSettings } from '../../book/shop';
-import { needsCountry, phoneCountries, readPhone } from '../../domain/phones';
+import { needsCountry, phoneCountries, readPhone, showPhone } from '../../domain/phones';
 import { countryName } from '../../i18n/countries';
 import { pickerText } from '../../i18n/text/pickers';
 import { useText } from '../../i18n/use-text';
@@ -13,8 +13,11 @@ interface Country {
   change(): Promise<string | null>;
   /** The country that numbers without + are read in. The first time, the owner is asked. Null if they back out. */
   confirm(): Promise<string | null>;
-  /** Reads a typed number, confirming the country if that matters. `phone` is null if it is not a number. */
-  readTyped(text: string): Promise<{ phone: string | null } | null>;
+  /**
+   * Reads a form's phone field, confirming the country if that matters, and saves with the result.
+   * An empty field is null, and an untouched one keeps `saved`. Answers with the field's fault, if any.
+   */
+  withPhone(typed: { text: string; saved?: string | null }, save: (phone: string | null) => Promise<unknown>): Promise<{ phone: 'badPhone' } | undefined>;
 }
 
 export function useCountry(): Country {
@@ -44,10 +47,14 @@ export function useCountry(): Country {
     return next?.() ?? null;
   }
 
-  async function readTyped(text: string): Promise<{ phone: string | null } | null> {
+  const withPhone: Country['withPhone'] = async ({ text, saved }, finish) => {
+    if (text.trim() === '') return void (await finish(null));
+    if (saved && text === showPhone(saved, country)) return void (await finish(saved));
     const assumed = needsCountry(text) ? await confirm() : country;
-    return assumed === null ? null : { phone: readPhone(text, assumed) };
-  }
+    if (assumed === null) return undefined;
+    const phone = readPhone(text, assumed);
+    return phone === null ? { phone: 'badPhone' } : void (await finish(phone));
+  };
 
-  return { change, confirm, readTyped };
+  return { change, confirm, withPhone };
 }

@@ -1,0 +1,4 @@
+import type { ReactNode } from 'react';
+import type { Day } from '../../domain/time';
+
+export const RemindChip: (props: { day: Day }) => ReactNode = () => null;

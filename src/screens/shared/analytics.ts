@@ -1,0 +1,3 @@
+export function useTrack(): (event: { name: string; count?: number }) => void {
+  return () => undefined;
+}
