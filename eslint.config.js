@@ -5,7 +5,14 @@ const globals = require('globals');
 const ts = require('typescript-eslint');
 
 const message = 'Hermes lacks this, or runs it very slowly, though Node and browsers have it.';
-const missingFromIntl = ['RelativeTimeFormat', 'ListFormat', 'Locale', 'Segmenter', 'DisplayNames', 'PluralRules'];
+const missingFromIntl = [
+  'RelativeTimeFormat',
+  'ListFormat',
+  'Locale',
+  'Segmenter',
+  'DisplayNames',
+  'PluralRules',
+];
 const missingMethods = ['toSorted', 'groupBy', 'formatRange', 'formatToParts', 'localeCompare'];
 
 module.exports = defineConfig(
@@ -35,7 +42,11 @@ module.exports = defineConfig(
       '@typescript-eslint/no-invalid-void-type': 'off',
       '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
-      'no-restricted-globals': ['error', { name: 'crypto', message }, { name: 'Temporal', message }],
+      'no-restricted-globals': [
+        'error',
+        { name: 'crypto', message },
+        { name: 'Temporal', message },
+      ],
       'no-restricted-properties': [
         'error',
         ...missingFromIntl.map((property) => ({ object: 'Intl', property, message })),
@@ -44,12 +55,24 @@ module.exports = defineConfig(
       'no-restricted-syntax': [
         'error',
         { selector: 'Property[key.name=/^(signDisplay|notation)$/]', message },
-        { selector: 'NewExpression[callee.name="TextDecoder"][arguments.length>0]:not([arguments.0.value="utf-8"])', message },
+        {
+          selector:
+            'NewExpression[callee.name="TextDecoder"][arguments.length>0]:not([arguments.0.value="utf-8"])',
+          message,
+        },
       ],
       'no-restricted-imports': [
         'error',
-        { name: 'lucide-react-native', allowTypeImports: true, message: 'This bundles every icon. Import lucide-react-native/icons/NAME.' },
-        { name: 'react-native', importNames: ['Alert'], message: 'Use confirm from ui/ask, which also works in a browser.' },
+        {
+          name: 'lucide-react-native',
+          allowTypeImports: true,
+          message: 'This bundles every icon. Import lucide-react-native/icons/NAME.',
+        },
+        {
+          name: 'react-native',
+          importNames: ['Alert'],
+          message: 'Use confirm from ui/ask, which also works in a browser.',
+        },
       ],
     },
   },

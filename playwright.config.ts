@@ -10,6 +10,16 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
-  use: { ...PHONE, baseURL: `http://localhost:${port}`, launchOptions, actionTimeout: 30_000, screenshot: 'only-on-failure' },
-  webServer: { command: process.env.E2E_BUILT ? `npx ${serve}` : `npm run build:web && npx ${serve}`, port, timeout: 900_000 },
+  use: {
+    ...PHONE,
+    baseURL: `http://localhost:${port}`,
+    launchOptions,
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+  },
+  webServer: {
+    command: process.env.E2E_BUILT ? `npx ${serve}` : `npm run build:web && npx ${serve}`,
+    port,
+    timeout: 900_000,
+  },
 });

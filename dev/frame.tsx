@@ -20,16 +20,35 @@ export function Frame({ children }: { children: ReactNode }): ReactNode {
 
   return (
     <View style={[styles.desk, { backgroundColor: colors.sunken }]}>
-      <View style={[styles.app, width > 500 && [styles.framed, { borderColor: colors.rule }], { backgroundColor: colors.ground }]}>
-        {rewriting ? <Text style={[styles.wait, { color: colors.muted }]}>Writing the book…</Text> : children}
+      <View
+        style={[
+          styles.app,
+          width > 500 && [styles.framed, { borderColor: colors.rule }],
+          { backgroundColor: colors.ground },
+        ]}
+      >
+        {rewriting ? (
+          <Text style={[styles.wait, { color: colors.muted }]}>Writing the book…</Text>
+        ) : (
+          children
+        )}
         {open && !beside && !rewriting && (
-          <View style={[StyleSheet.absoluteFill, { paddingTop: top, backgroundColor: colors.ground }]}>
+          <View
+            style={[StyleSheet.absoluteFill, { paddingTop: top, backgroundColor: colors.ground }]}
+          >
             <Panel />
           </View>
         )}
         <OutsideBanner top={top} />
         {!beside && (
-          <Pressable role="button" aria-label="Dev panel" aria-expanded={open} hitSlop={12} onPress={() => setOpen(!open)} style={[styles.tab, { top, backgroundColor: colors.sunken }]}>
+          <Pressable
+            role="button"
+            aria-label="Dev panel"
+            aria-expanded={open}
+            hitSlop={12}
+            onPress={() => setOpen(!open)}
+            style={[styles.tab, { top, backgroundColor: colors.sunken }]}
+          >
             <Text style={[styles.tabLabel, { color: colors.muted }]}>{open ? 'CLOSE' : 'DEV'}</Text>
           </Pressable>
         )}
@@ -49,6 +68,12 @@ const styles = StyleSheet.create({
   framed: { maxWidth: PHONE.width, maxHeight: PHONE.height, borderWidth: 1, borderRadius: 16 },
   panel: { width: PANEL_WIDTH, height: '100%', maxHeight: PHONE.height },
   wait: { margin: 'auto' },
-  tab: { position: 'absolute', alignSelf: 'center', paddingHorizontal: 14, borderBottomLeftRadius: 6, borderBottomRightRadius: 6 },
+  tab: {
+    position: 'absolute',
+    alignSelf: 'center',
+    paddingHorizontal: 14,
+    borderBottomLeftRadius: 6,
+    borderBottomRightRadius: 6,
+  },
   tabLabel: { fontSize: 9, lineHeight: 12, letterSpacing: 1 },
 });

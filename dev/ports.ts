@@ -14,7 +14,9 @@ import { vendors } from './stand-ins/vendors';
 
 export const inBrowser = Platform.OS === 'web';
 
-const services: Ports = inBrowser ? { system, haptics, storage, links, alerts, contacts, speech, files } : phone;
+const services: Ports = inBrowser
+  ? { system, haptics, storage, links, alerts, contacts, speech, files }
+  : phone;
 
 /** The app's own connection, which the panel closes before it rewrites the book. */
 export const opened: { db?: Promise<Database> } = {};

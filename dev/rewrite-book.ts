@@ -8,12 +8,19 @@ import { SIZES } from './sample/sizes';
 export const useRewriting = create(() => false);
 
 /** Stops the app and replaces its records. The caller then reloads. */
-export async function rewriteBook<Input>(command: Operation<Input, void>, input: Input): Promise<void> {
+export async function rewriteBook<Input>(
+  command: Operation<Input, void>,
+  input: Input,
+): Promise<void> {
   useRewriting.setState(true);
   // Lets the screens unmount before their connection goes.
   await new Promise((resolve) => setTimeout(resolve, 50));
   await (await opened.db)?.close();
-  const book = await openBook(ports, { region: ports.system.region(), shopName: '-', barberName: '-' });
+  const book = await openBook(ports, {
+    region: ports.system.region(),
+    shopName: '-',
+    barberName: '-',
+  });
   await book.replace(command, input);
   await book.close();
 }

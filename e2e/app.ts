@@ -43,14 +43,20 @@ export class App {
 
   /** Moves the clock forward, firing the timers that fall due. */
   async waitUntil(iso: string) {
-    await this.page.clock.fastForward(instantAt(wall(iso), ZONE) - (await this.page.evaluate(() => Date.now())));
+    await this.page.clock.fastForward(
+      instantAt(wall(iso), ZONE) - (await this.page.evaluate(() => Date.now())),
+    );
   }
 
   /** A string must match the whole name. */
   control = (name: Name, role: Role = 'button') => this.page.getByRole(role, { name, exact: true });
 
   /** Text that the user can see now: not on a covered screen or a neighbouring day. */
-  text = (text: Name) => this.page.getByText(text, { exact: true }).and(this.page.locator(':not([inert] *)')).filter({ visible: true });
+  text = (text: Name) =>
+    this.page
+      .getByText(text, { exact: true })
+      .and(this.page.locator(':not([inert] *)'))
+      .filter({ visible: true });
 
   tap = (name: Name, role: Role = 'button') => this.control(name, role).tap();
 
@@ -73,7 +79,10 @@ export class App {
     const touch = (type, share) =>
       session.send('Input.dispatchTouchEvent', {
         type,
-        touchPoints: type === 'touchEnd' ? [] : [{ x: box.x + box.width / 2 + dx * share, y: box.y + box.height / 2 + dy * share }],
+        touchPoints:
+          type === 'touchEnd'
+            ? []
+            : [{ x: box.x + box.width / 2 + dx * share, y: box.y + box.height / 2 + dy * share }],
       });
     await touch('touchStart', 0);
     await this.page.waitForTimeout(hold);
@@ -84,7 +93,8 @@ export class App {
 
   longPress = (name: Name) => this.drag(this.control(name), { hold: 900 });
 
-  sql = (sql: string, params = []) => this.page.evaluate(([text, values]) => globalThis.dev.sql(text, values), [sql, params]);
+  sql = (sql: string, params = []) =>
+    this.page.evaluate(([text, values]) => globalThis.dev.sql(text, values), [sql, params]);
 
   /** What would have left the app on a phone, oldest first. */
   outside = () => this.page.evaluate(() => globalThis.dev.outside());

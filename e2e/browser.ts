@@ -6,10 +6,18 @@ const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
 
 const executablePath =
   process.env.CHROMIUM ??
-  NAMES.flatMap((name) => process.env.PATH.split(delimiter).map((folder) => join(folder, name))).find(existsSync);
+  NAMES.flatMap((name) =>
+    process.env.PATH.split(delimiter).map((folder) => join(folder, name)),
+  ).find(existsSync);
 
-if (!executablePath) throw new Error('Chromium is not on the PATH. Install it, or set CHROMIUM to its program file.');
+if (!executablePath)
+  throw new Error('Chromium is not on the PATH. Install it, or set CHROMIUM to its program file.');
 
 export const launchOptions = { executablePath };
 
-export const PHONE = { viewport: { width: 360, height: 740 }, hasTouch: true, locale: 'en-GB', timezoneId: ZONE };
+export const PHONE = {
+  viewport: { width: 360, height: 740 },
+  hasTouch: true,
+  locale: 'en-GB',
+  timezoneId: ZONE,
+};

@@ -8,7 +8,8 @@ export const test = base.extend<{ app: App }>({
     page.on('pageerror', (error) => faults.push(error.stack));
     page.on('console', (message) => message.type() === 'error' && faults.push(message.text()));
     page.context().on('request', (request) => {
-      if (/^(http|ws)/.test(request.url()) && !request.url().startsWith(baseURL)) faults.push(`Contacted ${request.url()}`);
+      if (/^(http|ws)/.test(request.url()) && !request.url().startsWith(baseURL))
+        faults.push(`Contacted ${request.url()}`);
     });
     await provide(new App(page));
     expect(faults).toEqual([]);

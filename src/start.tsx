@@ -8,7 +8,10 @@ import { Launch } from './screens/launch/launch';
 const routes = require.context('./app');
 
 /** Runs the app on the given ports, inside the entry point's own frame if it has one. */
-export function start(ports: Ports, Frame: ComponentType<{ children: ReactNode }> = Fragment): void {
+export function start(
+  ports: Ports,
+  Frame: ComponentType<{ children: ReactNode }> = Fragment,
+): void {
   void preventAutoHideAsync();
   registerRootComponent(() => (
     <Frame>

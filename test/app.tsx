@@ -19,7 +19,9 @@ const measured = new WeakSet();
 export async function settle() {
   for (let round = 0; round < 3; round++) {
     await act(() => new Promise((resolve) => setTimeout(resolve, 5)));
-    const lists = screen.UNSAFE_root.findAll((node) => node.type === 'RCTScrollView' && node.props.onLayout && !measured.has(node));
+    const lists = screen.UNSAFE_root.findAll(
+      (node) => node.type === 'RCTScrollView' && node.props.onLayout && !measured.has(node),
+    );
     for (const list of lists) {
       measured.add(list);
       act(() => list.props.onLayout({ nativeEvent: { layout: PHONE } }));
@@ -37,13 +39,21 @@ export async function launchApp({ fill = undefined, ports = {}, guide = false, .
   const { storage, system } = shop;
   useOutside.setState({ events: [] });
   render(
-    <Launch ports={{ storage, system, haptics: { play() {} }, links, alerts, contacts, speech, ...ports }}>
+    <Launch
+      ports={{ storage, system, haptics: { play() {} }, links, alerts, contacts, speech, ...ports }}
+    >
       <ExpoRoot context={routes} location="/" />
     </Launch>,
   );
   await screen.findByRole('tab', { selected: true }, { timeout: 60_000 });
   await settle();
-  return { filled, storage, system, sql: (sql, params?) => storage.db.execute(sql, params), outside: () => useOutside.getState().events };
+  return {
+    filled,
+    storage,
+    system,
+    sql: (sql, params?) => storage.db.execute(sql, params),
+    outside: () => useOutside.getState().events,
+  };
 }
 
 export async function tap(name, role = 'button') {

@@ -1,3 +1,7 @@
 import { saveDeviceFact } from '../src/book/device-facts';
 
-export const grantPro = (tx) => saveDeviceFact(tx, { key: 'entitlement', value: { pro: true, trialEnds: null, verifiedAt: tx.instant } });
+export const grantPro = (tx) =>
+  saveDeviceFact(tx, {
+    key: 'entitlement',
+    value: { pro: true, trialEnds: null, verifiedAt: tx.instant },
+  });

@@ -13,7 +13,10 @@ import { testSystem, time, wall } from './system';
 /** A real book on real SQLite, with short ways to fill it through the app's own commands. */
 export async function openShop({ file = undefined, storage = testStorage(file), ...phone } = {}) {
   const system = testSystem(phone);
-  const book = await openBook({ storage, system }, { region: system.region(), shopName: 'My barbershop', barberName: 'Me' });
+  const book = await openBook(
+    { storage, system },
+    { region: system.region(), shopName: 'My barbershop', barberName: 'Me' },
+  );
   const run = async (command, input?) => (await book.write(command, input)).value;
   const me = (await book.read(readShop)).barbers[0].id;
 
@@ -30,18 +33,33 @@ export async function openShop({ file = undefined, storage = testStorage(file), 
     /** The same hours all week. Each break is a pair of times. */
     hours: (open, close, ...breaks) =>
       run(updateSettings, {
-        week: Array(7).fill({ open: time(open), close: time(close), breaks: breaks.map(([start, end]) => ({ start: time(start), end: time(end) })) }),
+        week: Array(7).fill({
+          open: time(open),
+          close: time(close),
+          breaks: breaks.map(([start, end]) => ({ start: time(start), end: time(end) })),
+        }),
       }),
     goPro: () => run(grantPro),
     barber: (name, more = {}) => run(addBarber, { name, color: BARBER_COLORS[1], ...more }),
     client: (name, more = {}) => run(addClient, { name, ...more }),
     /** Gives the service as a line, ready to book. The price is in whole money, as typed. */
     async service(name, durationMin, price, more = {}) {
-      const id = await run(addService, { name, durationMin, price: Math.round(price * 100), ...more });
+      const id = await run(addService, {
+        name,
+        durationMin,
+        price: Math.round(price * 100),
+        ...more,
+      });
       return lineOf((await book.read(readShop)).services.find((service) => service.id === id));
     },
     async appointment(start, { status = undefined, ...draft } = {}) {
-      const id = await run(bookAppointment, { client: null, barberId: me, lines: [], ...draft, start: wall(start) });
+      const id = await run(bookAppointment, {
+        client: null,
+        barberId: me,
+        lines: [],
+        ...draft,
+        start: wall(start),
+      });
       if (status) await run(setStatus, { ids: [id], status });
       return id;
     },

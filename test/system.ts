@@ -6,12 +6,19 @@ import { instantAt } from '../src/domain/zone';
 /** Tests live on this Thursday morning, before the shop opens. */
 export const NOW = '2027-01-14T08:00';
 export const ZONE = 'Europe/London';
-export const REGION: Region = { language: 'en', country: 'GB', currency: 'GBP', weekStart: 0, hour12: false };
+export const REGION: Region = {
+  language: 'en',
+  country: 'GB',
+  currency: 'GBP',
+  weekStart: 0,
+  hour12: false,
+};
 
 export const day = (iso: string) => parseIsoDay(iso);
 export const time = (iso: string) => parseIsoTime(iso);
 /** `2027-01-15T10:00`, or a bare `10:00` for the day of `NOW`. */
-export const wall = (iso: string) => parseIsoWall(iso.length === 5 ? `${NOW.slice(0, 11)}${iso}` : iso);
+export const wall = (iso: string) =>
+  parseIsoWall(iso.length === 5 ? `${NOW.slice(0, 11)}${iso}` : iso);
 
 /** A phone whose clock stands still until a test moves it. */
 export function testSystem({ now = NOW, zone = ZONE, region = {} } = {}) {

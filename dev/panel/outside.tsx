@@ -13,7 +13,11 @@ function Card({ event: { kind, title, text, url, onPress } }: { event: OutsideEv
   const colors = useColors();
   const Box = onPress ? Pressable : View;
   return (
-    <Box role={onPress && 'button'} onPress={onPress} style={[styles.card, { backgroundColor: colors.surface, borderColor: colors.outline }]}>
+    <Box
+      role={onPress && 'button'}
+      onPress={onPress}
+      style={[styles.card, { backgroundColor: colors.surface, borderColor: colors.outline }]}
+    >
       <Text variant="label">{title}</Text>
       {!!text && kind !== 'print' && (
         <Text variant="caption" numberOfLines={8}>
@@ -39,8 +43,20 @@ export function OutsideBanner({ top }: { top: number }): ReactNode {
   }, [latest]);
   if (!latest || latest === seen) return null;
   return (
-    <View role="log" aria-label="On a phone" style={[styles.banner, { top: top + space.lg, pointerEvents: latest.onPress ? 'auto' : 'none' }]}>
-      <Card event={{ ...latest, onPress: latest.onPress && (() => (setSeen(latest), latest.onPress?.())) }} />
+    <View
+      role="log"
+      aria-label="On a phone"
+      style={[
+        styles.banner,
+        { top: top + space.lg, pointerEvents: latest.onPress ? 'auto' : 'none' },
+      ]}
+    >
+      <Card
+        event={{
+          ...latest,
+          onPress: latest.onPress && (() => (setSeen(latest), latest.onPress?.())),
+        }}
+      />
     </View>
   );
 }
@@ -50,13 +66,34 @@ export function OutsidePanel(): ReactNode {
   const { installed } = useMessagingApp();
   return (
     <Section title="Outside the app">
-      <SwitchRow title="Messaging app installed" checked={installed} onChange={(checked) => useMessagingApp.setState({ installed: checked })} />
-      <Section inset>{events.map((event, index) => <Card key={index} event={event} />).slice(-5).reverse()}</Section>
+      <SwitchRow
+        title="Messaging app installed"
+        checked={installed}
+        onChange={(checked) => useMessagingApp.setState({ installed: checked })}
+      />
+      <Section inset>
+        {events
+          .map((event, index) => <Card key={index} event={event} />)
+          .slice(-5)
+          .reverse()}
+      </Section>
     </Section>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 2, padding: space.md, borderRadius: radius.control, borderWidth: 1, borderStyle: 'dashed' },
-  banner: { position: 'absolute', left: space.sm, right: space.sm, borderRadius: radius.control, boxShadow: FLOATING_SHADOW },
+  card: {
+    gap: 2,
+    padding: space.md,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+  },
+  banner: {
+    position: 'absolute',
+    left: space.sm,
+    right: space.sm,
+    borderRadius: radius.control,
+    boxShadow: FLOATING_SHADOW,
+  },
 });

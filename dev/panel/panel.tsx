@@ -17,14 +17,21 @@ const restart = (): Promise<void> => reloadAppAsync();
 
 export function Panel(): ReactNode {
   return (
-    <ScrollView role="complementary" aria-label="Dev tools" contentContainerStyle={{ paddingBottom: 48 }}>
+    <ScrollView
+      role="complementary"
+      aria-label="Dev tools"
+      contentContainerStyle={{ paddingBottom: 48 }}
+    >
       <Section inset>
         <Text variant="heading">Dev tools</Text>
         <Text variant="caption" tone="muted">
           None of this is in the release. The first two buttons replace every record in the book.
         </Text>
         <Button label="Load a sample shop" onPress={() => loadSampleShop().then(restart)} />
-        <Button label="Clear the app" onPress={() => rewriteBook(replaceRows, { device: [] }).then(restart)} />
+        <Button
+          label="Clear the app"
+          onPress={() => rewriteBook(replaceRows, { device: [] }).then(restart)}
+        />
       </Section>
       <VendorsPanel />
       {inBrowser && (

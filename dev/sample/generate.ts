@@ -1,6 +1,14 @@
 import { withSearchKeys } from '../../src/book/clients';
 import { lineOf, totalDuration, totalPrice } from '../../src/domain/lines';
-import { BARBER_COLORS, type Appointment, type Barber, type Rating, type Service, type Settings, type Status } from '../../src/domain/model';
+import {
+  BARBER_COLORS,
+  type Appointment,
+  type Barber,
+  type Rating,
+  type Service,
+  type Settings,
+  type Status,
+} from '../../src/domain/model';
 import { DAY, dayOf, MINUTE_MS, stampOf, type Stamp, type WallTime } from '../../src/domain/time';
 import { SAMPLE_NOTES, sampleName, samplePhone } from './people';
 import { seeded } from './random';
@@ -9,31 +17,41 @@ import type { Size } from './sizes';
 import { BARBER_NAMES, MENU, SHOP_NAME, WEEK } from './trade';
 import { planVisits } from './visits';
 
-const RATINGS: Rating[] = [...Array<Rating>(22).fill('none'), 'reliable', 'reliable', 'reliable', 'vip', 'vip', 'problematic'];
+const RATINGS: Rating[] = [
+  ...Array<Rating>(22).fill('none'),
+  'reliable',
+  'reliable',
+  'reliable',
+  'vip',
+  'vip',
+  'problematic',
+];
 const OUTCOMES: Status[] = [...Array<Status>(37).fill('done'), 'cancelled', 'cancelled', 'noshow'];
 
 const stampAt = (wall: WallTime): Stamp => stampOf(wall * MINUTE_MS);
 
 /** A shop's rows by table, in the language and region of the given settings. */
-export function generateShop(size: Size, now: WallTime, settings: Settings): Record<string, object[]> {
+export function generateShop(
+  size: Size,
+  now: WallTime,
+  settings: Settings,
+): Record<string, object[]> {
   const { language } = settings;
   const random = seeded(20_270_108);
   const visits = planVisits(size, dayOf(now), seeded(1_234_567));
   const seated = seatClients(visits, size.clients, random);
   const founded = stampAt(visits[0]?.start ?? now);
 
-  const barbers = BARBER_NAMES.slice(0, size.barbers).map(
-    (name, index): Barber => ({
-      id: random.id(),
-      name,
-      color: BARBER_COLORS[index] as string,
-      active: true,
-      createdAt: founded,
-      week: null,
-      commissionRate: index === 0 ? null : 4000,
-      phone: `+1415555010${index}`,
-    }),
-  );
+  const barbers = BARBER_NAMES.slice(0, size.barbers).map((name, index): Barber => ({
+    id: random.id(),
+    name,
+    color: BARBER_COLORS[index] as string,
+    active: true,
+    createdAt: founded,
+    week: null,
+    commissionRate: index === 0 ? null : 4000,
+    phone: `+1415555010${index}`,
+  }));
   const services = MENU.map(({ en, es, pt, ...offer }): Service => ({
     id: random.id(),
     name: { en, es, pt }[language],
@@ -77,13 +95,29 @@ export function generateShop(size: Size, now: WallTime, settings: Settings): Rec
       reminderSentAt: null,
       createdAt: stampAt(Math.min(start, now) - 3 * DAY),
       updatedAt: stampAt(Math.min(end, now - DAY)),
-      paymentMethod: done ? random.pick(['card', 'card', 'card', 'cash', 'cash', 'transfer'] as const) : null,
+      paymentMethod: done
+        ? random.pick(['card', 'card', 'card', 'cash', 'cash', 'transfer'] as const)
+        : null,
       tip: done ? random.pick([0, 0, 0, 200, 300, 500]) : 0,
       commissionRate: done ? barber.commissionRate : null,
       seriesId: null,
     };
   });
 
-  const shop = { shopName: SHOP_NAME[language], ownerPhone: '+14155550100', week: WEEK, slotStepMin: 15, guideDone: true, countryConfirmed: true };
-  return { settings: [{ id: 1, ...settings, ...shop }], barbers, services, clients, appointments, lines };
+  const shop = {
+    shopName: SHOP_NAME[language],
+    ownerPhone: '+14155550100',
+    week: WEEK,
+    slotStepMin: 15,
+    guideDone: true,
+    countryConfirmed: true,
+  };
+  return {
+    settings: [{ id: 1, ...settings, ...shop }],
+    barbers,
+    services,
+    clients,
+    appointments,
+    lines,
+  };
 }

@@ -10,7 +10,10 @@ export interface Random {
 export function seeded(seed: number): Random {
   let state = seed;
   const next = (): number => (state = (state * 48_271) % 2_147_483_647) / 2_147_483_647;
-  const hex = (): string => Math.floor(0x10000 * (1 + next())).toString(16).slice(1);
+  const hex = (): string =>
+    Math.floor(0x10000 * (1 + next()))
+      .toString(16)
+      .slice(1);
   return {
     next,
     chance: (probability) => next() < probability,

@@ -12,9 +12,16 @@ const RHYTHMS = [14, 21, 21, 28, 28, 28, 35, 42];
 const WALK_IN_SHARE = 0.07;
 
 /** Says who sat for each visit: a client's number, or null for a walk-in. Regulars keep their barber, order and rhythm. */
-export function seatClients(visits: readonly Visit[], total: number, random: Random): (number | null)[] {
+export function seatClients(
+  visits: readonly Visit[],
+  total: number,
+  random: Random,
+): (number | null)[] {
   const firstDay = dayOf(visits[0]?.start ?? 0);
-  const founding = Math.min(total, 0.8 * visits.filter(({ start }) => dayOf(start) < firstDay + 24).length);
+  const founding = Math.min(
+    total,
+    0.8 * visits.filter(({ start }) => dayOf(start) < firstDay + 24).length,
+  );
   const queues = new Map<string, Regular[]>();
   let known = 0;
 
@@ -27,7 +34,10 @@ export function seatClients(visits: readonly Visit[], total: number, random: Ran
     // Newcomers arrive evenly over the years, and each takes the place of someone who drifted away.
     const roomForMore = known < founding + ((total - founding) * position) / visits.length;
     const nobodyDue = (queue[0]?.due ?? Infinity) > day + 2;
-    const client = nobodyDue && roomForMore ? { index: known++, rhythm: random.pick(RHYTHMS), due: day } : queue.shift();
+    const client =
+      nobodyDue && roomForMore
+        ? { index: known++, rhythm: random.pick(RHYTHMS), due: day }
+        : queue.shift();
     if (!client) return null;
     client.due = day + client.rhythm;
     if (!(roomForMore && random.chance(0.05))) {

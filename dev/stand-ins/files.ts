@@ -9,7 +9,15 @@ export const files: Files = {
       input.oncancel = () => resolve(null);
       input.onchange = () => {
         const file = input.files?.[0];
-        resolve(file ? { name: file.name, size: file.size, bytes: async () => new Uint8Array(await file.arrayBuffer()) } : null);
+        resolve(
+          file
+            ? {
+                name: file.name,
+                size: file.size,
+                bytes: async () => new Uint8Array(await file.arrayBuffer()),
+              }
+            : null,
+        );
       };
       input.click();
     }),

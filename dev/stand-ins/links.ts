@@ -20,8 +20,14 @@ export const links: Links = {
   },
 
   async print(html) {
-    const onPress = (): void => void window.open(URL.createObjectURL(new Blob([html], { type: 'text/html' })));
-    report({ kind: 'print', title: 'The print dialog opens. Tap to see the page', text: html, onPress });
+    const onPress = (): void =>
+      void window.open(URL.createObjectURL(new Blob([html], { type: 'text/html' })));
+    report({
+      kind: 'print',
+      title: 'The print dialog opens. Tap to see the page',
+      text: html,
+      onPress,
+    });
   },
 
   openSystemSettings: async () => report({ kind: 'settings', title: 'The phone’s settings open' }),

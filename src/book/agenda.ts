@@ -22,7 +22,8 @@ export interface Agenda {
 }
 
 export async function readAgenda(tx: Tx, query: AgendaQuery): Promise<Agenda> {
-  const shown = ({ barberId }: { barberId: string | null }): boolean => barberId === null || barberId === (query.barberId ?? barberId);
+  const shown = ({ barberId }: { barberId: string | null }): boolean =>
+    barberId === null || barberId === (query.barberId ?? barberId);
   const overnight = await selectBookings(
     tx,
     `WHERE a.start >= ?1 - ${DAY} AND a.start < ?1 AND a.end > ?1 AND a.status <> 'cancelled' ORDER BY a.start`,
@@ -31,7 +32,9 @@ export async function readAgenda(tx: Tx, query: AgendaQuery): Promise<Agenda> {
   return {
     bookings: (await bookingsOn(tx, query)).filter(shown),
     overnight: overnight.filter(shown),
-    timeOff: (await exceptionsOn(tx, query)).filter((exception) => exception.kind === 'off' && shown(exception)),
+    timeOff: (await exceptionsOn(tx, query)).filter(
+      (exception) => exception.kind === 'off' && shown(exception),
+    ),
     availability: await readAvailability(tx, query),
   };
 }

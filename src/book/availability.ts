@@ -1,4 +1,10 @@
-import { availability, freeSlots, type Availability, type Diary, type Slot } from '../domain/availability';
+import {
+  availability,
+  freeSlots,
+  type Availability,
+  type Diary,
+  type Slot,
+} from '../domain/availability';
 import type { Placement } from '../domain/busy';
 import { shortestService } from '../domain/lines';
 import type { Shop, Timing } from '../domain/model';
@@ -17,7 +23,11 @@ export interface AvailabilityQuery extends DayRange {
   ignoreId?: string;
 }
 
-async function emptyDiary(tx: Tx, shop: Shop, { from, to, barberId }: AvailabilityQuery): Promise<Diary> {
+async function emptyDiary(
+  tx: Tx,
+  shop: Shop,
+  { from, to, barberId }: AvailabilityQuery,
+): Promise<Diary> {
   return {
     from,
     to,
@@ -29,20 +39,37 @@ async function emptyDiary(tx: Tx, shop: Shop, { from, to, barberId }: Availabili
   };
 }
 
-async function availabilityIn(tx: Tx, shop: Shop, query: AvailabilityQuery): Promise<Availability[]> {
+async function availabilityIn(
+  tx: Tx,
+  shop: Shop,
+  query: AvailabilityQuery,
+): Promise<Availability[]> {
   // The day after is read too, since a late slot's clean-up can run into it.
   const taken = await placementsDuring(tx, { start: at(query.from), end: at(query.to + 2) });
-  return availability({ ...(await emptyDiary(tx, shop, query)), bookings: taken.filter(({ id }) => id !== query.ignoreId) });
+  return availability({
+    ...(await emptyDiary(tx, shop, query)),
+    bookings: taken.filter(({ id }) => id !== query.ignoreId),
+  });
 }
 
 /** Those of the placements that do not lie wholly in their barber's open time. */
 export async function outsideHours(tx: Tx, placements: readonly Placement[]): Promise<Placement[]> {
   if (placements.length === 0) return [];
   const days = placements.flatMap(({ start, end }) => [dayOf(start), dayOf(end)]);
-  const hours = availability(await emptyDiary(tx, await readShop(tx), { from: Math.min(...days), to: Math.max(...days) }));
+  const hours = availability(
+    await emptyDiary(tx, await readShop(tx), { from: Math.min(...days), to: Math.max(...days) }),
+  );
   return placements.filter((placement) => {
-    const near = hours.filter(({ day, barberId }) => barberId === placement.barberId && Math.abs(day - dayOf(placement.start)) <= 1);
-    return subtract([placement], near.flatMap(({ open }) => open)).length > 0;
+    const near = hours.filter(
+      ({ day, barberId }) =>
+        barberId === placement.barberId && Math.abs(day - dayOf(placement.start)) <= 1,
+    );
+    return (
+      subtract(
+        [placement],
+        near.flatMap(({ open }) => open),
+      ).length > 0
+    );
   });
 }
 

@@ -12,16 +12,23 @@ const decode = (row: Stored<Barber>): Barber => ({
 });
 
 export async function listBarbers(tx: Tx): Promise<Barber[]> {
-  return (await tx.all<Stored<Barber>>('SELECT * FROM barbers ORDER BY createdAt, rowid')).map(decode);
+  return (await tx.all<Stored<Barber>>('SELECT * FROM barbers ORDER BY createdAt, rowid')).map(
+    decode,
+  );
 }
 
 export async function addBarber(tx: Tx, input: BarberInput): Promise<string> {
   const id = tx.newId();
-  await insert(tx, 'barbers', [{ id, ...valid(barberSchema, input), active: true, createdAt: tx.stamp }]);
+  await insert(tx, 'barbers', [
+    { id, ...valid(barberSchema, input), active: true, createdAt: tx.stamp },
+  ]);
   return id;
 }
 
-export async function editBarber(tx: Tx, { id, ...changes }: Partial<BarberInput> & { id: string }): Promise<void> {
+export async function editBarber(
+  tx: Tx,
+  { id, ...changes }: Partial<BarberInput> & { id: string },
+): Promise<void> {
   const barber = decode(await tx.one('SELECT * FROM barbers WHERE id = ?', [id]));
   await update(tx, 'barbers', id, valid(barberSchema, { ...barber, ...changes }));
 }
@@ -36,4 +43,5 @@ export async function removeBarber(tx: Tx, id: string): Promise<'archived' | 'de
   return used ? 'archived' : 'deleted';
 }
 
-export const reactivateBarber = (tx: Tx, id: string): Promise<void> => update(tx, 'barbers', id, { active: true });
+export const reactivateBarber = (tx: Tx, id: string): Promise<void> =>
+  update(tx, 'barbers', id, { active: true });

@@ -22,7 +22,10 @@ export interface Book {
   read<Input, Output>(query: Operation<Input, Output>, input: NoInfer<Input>): Promise<Output>;
   /** One transaction, held to the plan's limits, undoable, and announced after its commit. */
   write<Output>(command: Operation<void, Output>): Promise<Written<Output>>;
-  write<Input, Output>(command: Operation<Input, Output>, input: NoInfer<Input>): Promise<Written<Output>>;
+  write<Input, Output>(
+    command: Operation<Input, Output>,
+    input: NoInfer<Input>,
+  ): Promise<Written<Output>>;
   /** A write that replaces the records wholesale: exempt from limits, and too large to undo. */
   replace<Input, Output>(command: Operation<Input, Output>, input: NoInfer<Input>): Promise<Output>;
   subscribe(listener: (change: Change) => void): () => void;
@@ -67,7 +70,8 @@ export async function createBook(db: Database, system: System): Promise<Book> {
   await takeTurn(watchTables);
 
   return {
-    read: <Input, Output>(query: Operation<Input, Output>, input?: Input) => takeTurn((tx) => query(tx, input as Input)),
+    read: <Input, Output>(query: Operation<Input, Output>, input?: Input) =>
+      takeTurn((tx) => query(tx, input as Input)),
 
     write: <Input, Output>(command: Operation<Input, Output>, input?: Input) =>
       takeTurn(async (tx): Promise<Written<Output>> => {

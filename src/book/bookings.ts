@@ -21,7 +21,11 @@ const SELECT_BOOKINGS = `
   FROM appointments a`;
 
 /** Whole bookings in one statement. `clauses` follows `FROM appointments a`. */
-export async function selectBookings(tx: Tx, clauses: string, params: SqlValue[]): Promise<Booking[]> {
+export async function selectBookings(
+  tx: Tx,
+  clauses: string,
+  params: SqlValue[],
+): Promise<Booking[]> {
   const rows = await tx.all<Stored<Booking>>(`${SELECT_BOOKINGS} ${clauses}`, params);
   return rows.map((row) => ({
     ...row,
@@ -39,7 +43,10 @@ export async function getBooking(tx: Tx, id: string): Promise<Booking | null> {
 
 /** The bookings that start on those days, whatever their status. */
 export const bookingsOn = (tx: Tx, { from, to }: DayRange): Promise<Booking[]> =>
-  selectBookings(tx, 'WHERE a.start >= ? AND a.start < ? ORDER BY a.start, a.createdAt, a.id', [at(from), at(to + 1)]);
+  selectBookings(tx, 'WHERE a.start >= ? AND a.start < ? ORDER BY a.start, a.createdAt, a.id', [
+    at(from),
+    at(to + 1),
+  ]);
 
 // No booking keeps a barber busy for longer. The bound keeps the index from scanning all history.
 const LONGEST_REACH = DAY + MAX_LINES * MAX_CLEANUP_MIN;
@@ -50,7 +57,8 @@ const DURING = `
   ORDER BY a.start`;
 
 /** The bookings, cancelled ones aside, whose time or clean-up reaches into the span. */
-export const bookingsDuring = (tx: Tx, { start, end }: Span): Promise<Booking[]> => selectBookings(tx, DURING, [start, end]);
+export const bookingsDuring = (tx: Tx, { start, end }: Span): Promise<Booking[]> =>
+  selectBookings(tx, DURING, [start, end]);
 
 /** The same, with only what decides busy time. Lines are left out unless one has processing or clean-up. */
 export async function placementsDuring(tx: Tx, { start, end }: Span): Promise<Placement[]> {

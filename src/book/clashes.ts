@@ -12,7 +12,10 @@ export interface Clash {
 /** Every clash there would be once all the placements, new or moved, stand where proposed. */
 export async function findClashes(tx: Tx, placements: readonly Placement[]): Promise<Clash[]> {
   const proposed = new Map(placements.map((placement) => [placement.id, placement]));
-  const saved = await getBookings(tx, placements.flatMap(({ id }) => id ?? []));
+  const saved = await getBookings(
+    tx,
+    placements.flatMap(({ id }) => id ?? []),
+  );
   const moved = saved.map((booking): Booking => {
     const { start, end, barberId, status = 'booked' } = proposed.get(booking.id) ?? booking;
     return { ...booking, start, end, barberId, status };
@@ -25,7 +28,9 @@ export async function findClashes(tx: Tx, placements: readonly Placement[]): Pro
     checked.add(placement.id);
     const end = busySpans(placement).at(-1)?.end;
     if (end === undefined) continue;
-    const staying = (await bookingsDuring(tx, { start: placement.start, end })).filter(({ id }) => !proposed.has(id));
+    const staying = (await bookingsDuring(tx, { start: placement.start, end })).filter(
+      ({ id }) => !proposed.has(id),
+    );
     for (const taken of [...staying, ...moved.filter(({ id }) => !checked.has(id))]) {
       if (clashes(placement, taken)) found.push({ placement, taken });
     }

@@ -16,7 +16,9 @@ export const withSearchKeys = <Fields extends Pick<Client, 'name' | 'phone'>>(
 });
 
 export async function addClients(tx: Tx, inputs: readonly ClientInput[]): Promise<string[]> {
-  const rows = inputs.map((input) => withSearchKeys({ id: tx.newId(), ...valid(clientSchema, input), createdAt: tx.stamp }));
+  const rows = inputs.map((input) =>
+    withSearchKeys({ id: tx.newId(), ...valid(clientSchema, input), createdAt: tx.stamp }),
+  );
   await insert(tx, 'clients', rows);
   return rows.map(({ id }) => id);
 }
@@ -27,20 +29,29 @@ export async function addClient(tx: Tx, input: ClientInput): Promise<string> {
 }
 
 export async function getClient(tx: Tx, id: string): Promise<Client | null> {
-  const [row] = await tx.all<Stored<Client> & { folded: string; phoneKey: string }>('SELECT * FROM clients WHERE id = ?', [id]);
+  const [row] = await tx.all<Stored<Client> & { folded: string; phoneKey: string }>(
+    'SELECT * FROM clients WHERE id = ?',
+    [id],
+  );
   if (!row) return null;
   const { folded, phoneKey, ...client } = row;
   return { ...client, deleted: client.deleted === 1 };
 }
 
-export async function editClient(tx: Tx, { id, ...changes }: Partial<ClientInput> & { id: string }): Promise<void> {
+export async function editClient(
+  tx: Tx,
+  { id, ...changes }: Partial<ClientInput> & { id: string },
+): Promise<void> {
   const client = await getClient(tx, id);
   if (!client || client.deleted) throw new Refusal('missing');
   await update(tx, 'clients', id, withSearchKeys(valid(clientSchema, { ...client, ...changes })));
 }
 
 /** Wipes who the client was. Their appointments and revenue stay. */
-export async function deleteClient(tx: Tx, { id, cancelFuture }: { id: string; cancelFuture: boolean }): Promise<void> {
+export async function deleteClient(
+  tx: Tx,
+  { id, cancelFuture }: { id: string; cancelFuture: boolean },
+): Promise<void> {
   const wiped: Omit<Client, 'id' | 'createdAt'> = {
     name: '',
     phone: null,
@@ -53,7 +64,10 @@ export async function deleteClient(tx: Tx, { id, cancelFuture }: { id: string; c
   };
   await update(tx, 'clients', id, withSearchKeys(wiped));
   await tx.run('DELETE FROM waitlist WHERE clientId = ?', [id]);
-  await tx.run('DELETE FROM outbox WHERE appointmentId IN (SELECT id FROM appointments WHERE clientId = ?)', [id]);
+  await tx.run(
+    'DELETE FROM outbox WHERE appointmentId IN (SELECT id FROM appointments WHERE clientId = ?)',
+    [id],
+  );
   if (!cancelFuture) return;
   await tx.run(
     `UPDATE appointments SET status = 'cancelled', updatedAt = ?
@@ -62,7 +76,12 @@ export async function deleteClient(tx: Tx, { id, cancelFuture }: { id: string; c
   );
 }
 
-async function listWhere(tx: Tx, conditions: string[], params: string[], limit: number): Promise<ClientSummary[]> {
+async function listWhere(
+  tx: Tx,
+  conditions: string[],
+  params: string[],
+  limit: number,
+): Promise<ClientSummary[]> {
   const rows = await tx.all<Omit<ClientSummary, 'deleted'>>(
     `SELECT id, name, phone, rating FROM clients
      WHERE ${['deleted = 0', ...conditions].join(' AND ')} ORDER BY folded LIMIT ?`,
@@ -74,8 +93,15 @@ async function listWhere(tx: Tx, conditions: string[], params: string[], limit: 
 const MAX_SEARCH_WORDS = 12;
 
 /** Each typed word must begin a word of the name or, if it is digits, occur in the phone. */
-export function searchClients(tx: Tx, { text, limit }: { text: string; limit: number }): Promise<ClientSummary[]> {
-  const words = fold(text).replace(/(\d) (?=\d)/g, '$1').split(' ').filter(Boolean).slice(0, MAX_SEARCH_WORDS);
+export function searchClients(
+  tx: Tx,
+  { text, limit }: { text: string; limit: number },
+): Promise<ClientSummary[]> {
+  const words = fold(text)
+    .replace(/(\d) (?=\d)/g, '$1')
+    .split(' ')
+    .filter(Boolean)
+    .slice(0, MAX_SEARCH_WORDS);
   return listWhere(
     tx,
     words.map(() => `(instr(' ' || folded, ?) OR instr(phone, ?))`),

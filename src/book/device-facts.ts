@@ -7,5 +7,8 @@ export async function readDeviceFact<Value>(tx: Tx, key: string): Promise<Value 
 }
 
 export async function saveDeviceFact(tx: Tx, fact: { key: string; value: unknown }): Promise<void> {
-  await tx.run('INSERT OR REPLACE INTO device VALUES (?, ?)', [fact.key, JSON.stringify(fact.value)]);
+  await tx.run('INSERT OR REPLACE INTO device VALUES (?, ?)', [
+    fact.key,
+    JSON.stringify(fact.value),
+  ]);
 }

@@ -1,7 +1,9 @@
 import { rhythmOf, usualOf, type Usual } from '../domain/habits';
+import type { Client } from '../domain/model';
 import type { Money } from '../domain/money';
 import { DAY, type Day, type WallTime } from '../domain/time';
 import { selectBookings } from './bookings';
+import { getClient } from './clients';
 import type { Tx } from './tx';
 
 export interface Habits {
@@ -33,4 +35,11 @@ export async function clientHabits(tx: Tx, clientId: string): Promise<Habits> {
     [clientId],
   );
   return { ...totals, rhythmDays: rhythmOf(JSON.parse(days) as Day[]), usual: usualOf(recent) };
+}
+
+export type Profile = Client & Habits;
+
+export async function readProfile(tx: Tx, id: string): Promise<Profile | null> {
+  const client = await getClient(tx, id);
+  return client && { ...client, ...(await clientHabits(tx, id)) };
 }

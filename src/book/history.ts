@@ -10,11 +10,21 @@ export interface History {
   past: Booking[];
 }
 
-export async function clientHistory(tx: Tx, { id, limit }: { id: string; limit: number }): Promise<History> {
+export async function clientHistory(
+  tx: Tx,
+  { id, limit }: { id: string; limit: number },
+): Promise<History> {
   const isComing = `(a.status = 'booked' AND a.start >= ?)`;
   return {
-    coming: await selectBookings(tx, `WHERE a.clientId = ? AND ${isComing} ORDER BY a.start`, [id, tx.now]),
-    past: await selectBookings(tx, `WHERE a.clientId = ? AND NOT ${isComing} ORDER BY a.start DESC LIMIT ?`, [id, tx.now, limit]),
+    coming: await selectBookings(tx, `WHERE a.clientId = ? AND ${isComing} ORDER BY a.start`, [
+      id,
+      tx.now,
+    ]),
+    past: await selectBookings(
+      tx,
+      `WHERE a.clientId = ? AND NOT ${isComing} ORDER BY a.start DESC LIMIT ?`,
+      [id, tx.now, limit],
+    ),
   };
 }
 
@@ -22,7 +32,10 @@ const LOOK_BACK = 70 * DAY;
 const SUGGESTED = 5;
 
 /** Recent clients with nothing booked, first those who come on that weekday, at that hour, to that barber. */
-export async function likelyClients(tx: Tx, { start, barberId }: { start: WallTime; barberId: string }): Promise<ClientSummary[]> {
+export async function likelyClients(
+  tx: Tx,
+  { start, barberId }: { start: WallTime; barberId: string },
+): Promise<ClientSummary[]> {
   const rows = await tx.all<Omit<ClientSummary, 'deleted'>>(
     `WITH recent AS MATERIALIZED (
        SELECT clientId, sum(1 + (barberId = ?2) + 2 * (start / ${DAY} % 7 = ?1 / ${DAY} % 7)

@@ -15,7 +15,9 @@ export const countLimited = (tx: Tx): Promise<Counts> =>
 /** Refuses only growth past a limit, so a book left over the limit by a lapsed plan stays editable. */
 export async function enforceLimits(tx: Tx, before: Counts): Promise<void> {
   const after = await countLimited(tx);
-  const over = (Object.keys(FREE_LIMITS) as Limited[]).find((kind) => after[kind] > Math.max(before[kind], FREE_LIMITS[kind]));
+  const over = (Object.keys(FREE_LIMITS) as Limited[]).find(
+    (kind) => after[kind] > Math.max(before[kind], FREE_LIMITS[kind]),
+  );
   if (over && !(await hasPro(tx))) throw new Refusal(`${over}Limit`);
 }
 

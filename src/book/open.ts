@@ -14,7 +14,10 @@ const PRAGMAS = [
 ];
 
 /** Opens the book, bringing it up to this release. A failure leaves the file as it was. */
-export async function openBook({ storage, system }: { storage: Storage; system: System }, firstRun: FirstRun): Promise<Book> {
+export async function openBook(
+  { storage, system }: { storage: Storage; system: System },
+  firstRun: FirstRun,
+): Promise<Book> {
   const db = await storage.open();
   try {
     const tx = createTx(db, system);

@@ -24,7 +24,10 @@ export async function insert(tx: Tx, table: string, records: readonly object[]):
     const page = records.slice(offset, offset + ROWS_PER_INSERT) as Record<string, unknown>[];
     const values: SqlValue[] = [];
     for (const record of page) for (const column of columns) values.push(encode(record[column]));
-    await tx.run(`INSERT INTO ${table} (${columns.join()}) VALUES ${page.map(() => marks).join()}`, values);
+    await tx.run(
+      `INSERT INTO ${table} (${columns.join()}) VALUES ${page.map(() => marks).join()}`,
+      values,
+    );
   }
 }
 

@@ -14,7 +14,10 @@ export async function addService(tx: Tx, input: ServiceInput): Promise<string> {
   return id;
 }
 
-export async function editService(tx: Tx, { id, ...changes }: Partial<ServiceInput> & { id: string }): Promise<void> {
+export async function editService(
+  tx: Tx,
+  { id, ...changes }: Partial<ServiceInput> & { id: string },
+): Promise<void> {
   const service = await tx.one<Stored<Service>>('SELECT * FROM services WHERE id = ?', [id]);
   await update(tx, 'services', id, valid(serviceSchema, { ...service, ...changes }));
 }
@@ -31,4 +34,5 @@ export async function removeService(tx: Tx, id: string): Promise<'archived' | 'd
   return used ? 'archived' : 'deleted';
 }
 
-export const reactivateService = (tx: Tx, id: string): Promise<void> => update(tx, 'services', id, { active: true });
+export const reactivateService = (tx: Tx, id: string): Promise<void> =>
+  update(tx, 'services', id, { active: true });

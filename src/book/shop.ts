@@ -27,9 +27,14 @@ export const DEFAULT_SETTINGS: Omit<Settings, keyof Region | 'shopName'> = {
   analyticsOn: true,
 };
 
-export async function createShopIfNew(tx: Tx, { region, shopName, barberName }: FirstRun): Promise<void> {
+export async function createShopIfNew(
+  tx: Tx,
+  { region, shopName, barberName }: FirstRun,
+): Promise<void> {
   if ((await tx.all('SELECT 1 FROM settings')).length > 0) return;
-  await insert(tx, 'settings', [{ id: 1, ...valid(settingsSchema, { ...DEFAULT_SETTINGS, ...region, shopName }) }]);
+  await insert(tx, 'settings', [
+    { id: 1, ...valid(settingsSchema, { ...DEFAULT_SETTINGS, ...region, shopName }) },
+  ]);
   await addBarber(tx, { name: barberName, color: BARBER_COLORS[0] });
 }
 
@@ -48,9 +53,18 @@ export async function readSettings(tx: Tx): Promise<Settings> {
 }
 
 export async function updateSettings(tx: Tx, changes: Partial<Settings>): Promise<void> {
-  await update(tx, 'settings', 1, valid(settingsSchema, { ...(await readSettings(tx)), ...changes }));
+  await update(
+    tx,
+    'settings',
+    1,
+    valid(settingsSchema, { ...(await readSettings(tx)), ...changes }),
+  );
 }
 
 export async function readShop(tx: Tx): Promise<Shop> {
-  return { settings: await readSettings(tx), barbers: await listBarbers(tx), services: await listServices(tx) };
+  return {
+    settings: await readSettings(tx),
+    barbers: await listBarbers(tx),
+    services: await listServices(tx),
+  };
 }

@@ -23,7 +23,8 @@ export type Operation<Input, Output> = (tx: Tx, input: Input) => Promise<Output>
 
 export function createTx(db: Database, system: System): Tx {
   const instant = system.now();
-  const all = <Row>(sql: string, params?: SqlValue[]): Promise<Row[]> => db.execute(sql, params) as Promise<Row[]>;
+  const all = <Row>(sql: string, params?: SqlValue[]): Promise<Row[]> =>
+    db.execute(sql, params) as Promise<Row[]>;
   let now: WallTime | undefined;
   return {
     all,

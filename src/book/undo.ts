@@ -32,7 +32,11 @@ async function describeTables(tx: Tx): Promise<Table[]> {
   );
   return BOOK_TABLES.map((name) => {
     const own = rows.filter(({ owner }) => owner === name);
-    return { name, columns: own.map((column) => column.name), keys: own.filter(({ pk }) => pk > 0).map((column) => column.name) };
+    return {
+      name,
+      columns: own.map((column) => column.name),
+      keys: own.filter(({ pk }) => pk > 0).map((column) => column.name),
+    };
   });
 }
 
@@ -42,10 +46,14 @@ export async function watchTables(tx: Tx): Promise<void> {
     `CREATE TEMP TABLE IF NOT EXISTS undoLog
      (seq INTEGER PRIMARY KEY AUTOINCREMENT, owner TEXT, key TEXT, was TEXT)`,
   );
-  const pack = (row: string, columns: string[]): string => `json_array(${columns.map((column) => `${row}.${column}`).join()})`;
+  const pack = (row: string, columns: string[]): string =>
+    `json_array(${columns.map((column) => `${row}.${column}`).join()})`;
   for (const { name, columns, keys } of await describeTables(tx)) {
     for (const event of EVENTS) {
-      const entry = event === 'INSERT' ? `${pack('new', keys)}, NULL` : `${pack('old', keys)}, ${pack('old', columns)}`;
+      const entry =
+        event === 'INSERT'
+          ? `${pack('new', keys)}, NULL`
+          : `${pack('old', keys)}, ${pack('old', columns)}`;
       await tx.run(
         `CREATE TEMP TRIGGER undo_${name}_${event} AFTER ${event} ON main.${name}
          BEGIN INSERT INTO undoLog (owner, key, was) VALUES ('${name}', ${entry}); END`,
@@ -63,9 +71,13 @@ export async function unwatchTables(tx: Tx): Promise<void> {
 /** Puts every logged row back as it was before its first logged change. */
 export async function revertLogged(tx: Tx): Promise<void> {
   await tx.run('PRAGMA defer_foreign_keys = ON');
-  const touched = await tx.all<{ owner: string; last: number }>('SELECT owner, max(seq) AS last FROM undoLog GROUP BY owner');
-  const unpack = (json: string, columns: string[]): string => columns.map((_, index) => `${json} ->> ${index}`).join();
-  const earliest = '(SELECT min(seq), key, was FROM undoLog WHERE owner = ? AND seq <= ? GROUP BY key)';
+  const touched = await tx.all<{ owner: string; last: number }>(
+    'SELECT owner, max(seq) AS last FROM undoLog GROUP BY owner',
+  );
+  const unpack = (json: string, columns: string[]): string =>
+    columns.map((_, index) => `${json} ->> ${index}`).join();
+  const earliest =
+    '(SELECT min(seq), key, was FROM undoLog WHERE owner = ? AND seq <= ? GROUP BY key)';
   const tables = (await describeTables(tx)).flatMap((table) =>
     touched.filter(({ owner }) => owner === table.name).map(({ last }) => ({ ...table, last })),
   );

@@ -3,7 +3,8 @@ import type { Haptics } from '../ports/haptics';
 
 export const haptics: Haptics = {
   play(kind) {
-    const type = kind === 'saved' ? NotificationFeedbackType.Success : NotificationFeedbackType.Error;
+    const type =
+      kind === 'saved' ? NotificationFeedbackType.Success : NotificationFeedbackType.Error;
     // Some phones have no motor, which is no reason to trouble the user.
     (kind === 'picked' ? selectionAsync() : notificationAsync(type)).catch(() => undefined);
   },

@@ -5,7 +5,11 @@ import type { Links } from '../ports/links';
 
 export const links: Links = {
   // The rejection holds the client's number and the message, so it goes no further.
-  open: (url) => Linking.openURL(url).then(() => true, () => false),
+  open: (url) =>
+    Linking.openURL(url).then(
+      () => true,
+      () => false,
+    ),
   share: async (message) => void (await Share.share({ message })),
   copy: async (text) => void (await setStringAsync(text)),
   print: (html) => printAsync({ html }),

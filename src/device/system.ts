@@ -6,7 +6,8 @@ import { LANGUAGES } from '../domain/model';
 import type { Weekday } from '../domain/time';
 import type { System } from '../ports/system';
 
-const isCountry = (code: string | null): code is keyof typeof currencies => code !== null && code in currencies;
+const isCountry = (code: string | null): code is keyof typeof currencies =>
+  code !== null && code in currencies;
 
 export const system: System = {
   now: () => Date.now(),
@@ -19,7 +20,10 @@ export const system: System = {
     // A region can be a whole continent, as in es-419.
     const country = locales.map(({ regionCode }) => regionCode).find(isCountry) ?? 'US';
     return {
-      language: locales.flatMap(({ languageCode }) => LANGUAGES.filter((known) => known === languageCode))[0] ?? 'en',
+      language:
+        locales.flatMap(({ languageCode }) =>
+          LANGUAGES.filter((known) => known === languageCode),
+        )[0] ?? 'en',
       country,
       currency: currencies[country],
       // The phone counts from Sunday as 1.

@@ -97,7 +97,10 @@ export function freeSlots(days: readonly Availability[], request: SlotRequest): 
   // The client must be out by closing; clean-up may run past it, but never into another booking.
   const restFits = ({ open, busy }: Availability, start: WallTime): boolean =>
     holding(open, start, start + length) !== undefined &&
-    needs.every((need) => !busy.some((span) => span.start < start + need.end && start + need.start < span.end));
+    needs.every(
+      (need) =>
+        !busy.some((span) => span.start < start + need.end && start + need.start < span.end),
+    );
 
   const slots: Slot[] = [];
   for (const day of days) {
@@ -108,7 +111,8 @@ export function freeSlots(days: readonly Availability[], request: SlotRequest): 
         if (!unbroken && !restFits(day, start)) continue;
         const end = start + reach;
         const lastGap = unbroken ? gap : holding(day.free, end, end);
-        const snug = sellable(start - Math.max(gap.start, now)) && sellable((lastGap?.end ?? end) - end);
+        const snug =
+          sellable(start - Math.max(gap.start, now)) && sellable((lastGap?.end ?? end) - end);
         slots.push({ start, barberId: day.barberId, snug });
       }
     }

@@ -12,7 +12,9 @@ const ROUND_TO_MIN = 5;
 export function gapsIn(days: readonly Availability[], now: WallTime, usableMin: number): Gap[] {
   const soonest = Math.ceil(now / ROUND_TO_MIN) * ROUND_TO_MIN;
   return days
-    .flatMap(({ barberId, free }) => free.map(({ start, end }) => ({ barberId, start: Math.max(start, soonest), end })))
+    .flatMap(({ barberId, free }) =>
+      free.map(({ start, end }) => ({ barberId, start: Math.max(start, soonest), end })),
+    )
     .filter(({ start, end }) => end - start >= usableMin)
     .sort((a, b) => a.start - b.start || b.end - a.end);
 }
@@ -20,7 +22,11 @@ export function gapsIn(days: readonly Availability[], now: WallTime, usableMin: 
 /** Who is free at that moment, the one who stays free longest first. */
 export const freeAt = (days: readonly Availability[], moment: WallTime): string[] =>
   days
-    .flatMap(({ barberId, free }) => free.filter(({ start, end }) => start <= moment && moment < end).map(({ end }) => ({ barberId, end })))
+    .flatMap(({ barberId, free }) =>
+      free
+        .filter(({ start, end }) => start <= moment && moment < end)
+        .map(({ end }) => ({ barberId, end })),
+    )
     .sort((a, b) => b.end - a.end)
     .map(({ barberId }) => barberId);
 

@@ -11,7 +11,8 @@ export interface DayHours {
 /** Seven entries, Monday first. Null is a closed day. */
 export type Week = (DayHours | null)[];
 
-export type HoursFault = 'closesBeforeOpening' | 'endsBeforeStart' | 'breakOutsideHours' | 'breaksOverlap';
+export type HoursFault =
+  'closesBeforeOpening' | 'endsBeforeStart' | 'breakOutsideHours' | 'breaksOverlap';
 
 const nineTo = (hour: number): DayHours => ({ open: 9 * 60, close: hour * 60, breaks: [] });
 
@@ -24,12 +25,13 @@ export function hoursFault({ open, close, breaks }: DayHours): HoursFault | null
   return totalLength(merge(breaks)) < totalLength(breaks) ? 'breaksOverlap' : null;
 }
 
-/** The day's working stretches, as wall times. */
-export function shiftsOn(week: Week, day: Day): Span[] {
-  const hours = week[weekdayOf(day)];
-  if (!hours) return [];
-  return subtract([{ start: hours.open, end: hours.close }], hours.breaks).map(({ start, end }) => ({
+/** The working stretches between breaks, in minutes since midnight. */
+export const shiftsOf = (hours: DayHours | null | undefined): Span[] =>
+  hours ? subtract([{ start: hours.open, end: hours.close }], hours.breaks) : [];
+
+/** The same for one day, as wall times. */
+export const shiftsOn = (week: Week, day: Day): Span[] =>
+  shiftsOf(week[weekdayOf(day)]).map(({ start, end }) => ({
     start: at(day, start),
     end: at(day, end),
   }));
-}

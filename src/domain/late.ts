@@ -10,7 +10,11 @@ const freeAgain = (booking: Placement): WallTime => busySpans(booking).at(-1)?.e
  * Which of one barber's bookings, given in order, must wait and for how long. Whoever is in the
  * chair stays put, and each gap after them takes its length off the delay.
  */
-export function delays<Item extends Placement>(bookings: readonly Item[], now: WallTime, minutes: number): { booking: Item; by: number }[] {
+export function delays<Item extends Placement>(
+  bookings: readonly Item[],
+  now: WallTime,
+  minutes: number,
+): { booking: Item; by: number }[] {
   const queue = bookings.filter(({ status, end }) => status === 'booked' && end + minutes > now);
   const [first] = queue;
   if (!first || first.start > now + NEXT_CLIENT_WITHIN_MIN) return [];

@@ -8,10 +8,14 @@ export function lineOf({ id, active, ...snapshot }: Service): Line {
 
 /** Fresh snapshots of those services, in that order, leaving out any no longer on offer. */
 export const linesFor = (serviceIds: readonly string[], services: readonly Service[]): Line[] =>
-  serviceIds.flatMap((id) => services.filter((service) => service.active && service.id === id).map(lineOf));
+  serviceIds.flatMap((id) =>
+    services.filter((service) => service.active && service.id === id).map(lineOf),
+  );
 
 export const shortestService = (services: readonly Service[]): Service | undefined =>
-  services.filter(({ active }) => active).sort((a, b) => a.durationMin - b.durationMin || a.cleanupMin - b.cleanupMin)[0];
+  services
+    .filter(({ active }) => active)
+    .sort((a, b) => a.durationMin - b.durationMin || a.cleanupMin - b.cleanupMin)[0];
 
 export const totalPrice = (lines: readonly Pick<Line, 'price'>[]): Money =>
   lines.reduce((sum, line) => sum + line.price, 0);

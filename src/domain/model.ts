@@ -10,7 +10,16 @@ export const MESSAGING_APPS = ['whatsapp', 'sms', 'telegram'] as const;
 export const SLOT_STEPS = [5, 10, 15, 30] as const;
 
 /** Each keeps a contrast of 3 against both themes' grounds. */
-export const BARBER_COLORS = ['#2E8570', '#3F7CC0', '#B0761A', '#8C68C2', '#C2578A', '#6E8530', '#2A8799', '#8A7663'] as const;
+export const BARBER_COLORS = [
+  '#2E8570',
+  '#3F7CC0',
+  '#B0761A',
+  '#8C68C2',
+  '#C2578A',
+  '#6E8530',
+  '#2A8799',
+  '#8A7663',
+] as const;
 
 export type Language = (typeof LANGUAGES)[number];
 export type Rating = (typeof RATINGS)[number];

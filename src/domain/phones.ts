@@ -1,15 +1,23 @@
-import { getCountries, isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js/max';
+import {
+  getCountries,
+  isSupportedCountry,
+  parsePhoneNumberFromString,
+} from 'libphonenumber-js/max';
 
 export const phoneCountries = (): string[] => getCountries();
 
 // Contacts wrap numbers in invisible direction marks.
-const stripMarks = (text: string): string => text.replace(/[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g, '').trim();
+const stripMarks = (text: string): string =>
+  text.replace(/[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g, '').trim();
 
 /** True when reading the number depends on the shop's country. */
 export const needsCountry = (text: string): boolean => /^[^+\d]*\d/.test(text);
 
 function parse(text: string, country: string): string | null {
-  const number = parsePhoneNumberFromString(text, { defaultCountry: isSupportedCountry(country) ? country : undefined, extract: false });
+  const number = parsePhoneNumberFromString(text, {
+    defaultCountry: isSupportedCountry(country) ? country : undefined,
+    extract: false,
+  });
   if (number?.isValid()) return number.number;
   // Mexico dropped these prefixes in 2019, and address books are still full of them.
   const modern = /^\+52(?:1|01|044|045)(\d{10})$/.exec(number?.number ?? '');
@@ -18,7 +26,9 @@ function parse(text: string, country: string): string | null {
 
 /** A number as typed or stored in contacts, in E.164. Null unless it is a whole, real number. */
 export function readPhone(text: string, country: string): string | null {
-  const typed = stripMarks(text).replace(/^\(\s*\+/, '+(').replace(/\s/g, ' ');
+  const typed = stripMarks(text)
+    .replace(/^\(\s*\+/, '+(')
+    .replace(/\s/g, ' ');
   // People write 00 for + even in countries whose own exit code differs.
   return parse(typed.replace(/^00/, '+'), country) ?? parse(typed, country);
 }

@@ -16,6 +16,7 @@ export type RefusalCode =
   | 'tooManyServices'
   | 'repeatTooFar'
   | 'lastBarber'
+  | 'chooseClient'
   | 'missing'
   | 'undoExpired'
   | 'clientsLimit'

@@ -7,12 +7,22 @@ import { Refusal, type RefusalCode } from './refusal';
 import { wellFormed } from './text';
 import { at, DAY, dayFrom, WEEKDAYS } from './time';
 
-export const MAX_LENGTH = { name: 40, clientName: 60, shopName: 60, notes: 2000, note: 120, requestText: 2000 };
+export const MAX_LENGTH = {
+  name: 40,
+  clientName: 60,
+  shopName: 60,
+  notes: 2000,
+  note: 120,
+  requestText: 2000,
+};
 export const MAX_LINES = 20;
 export const MAX_CLEANUP_MIN = 120;
 
 export const whole = (min: number, max: number, code: RefusalCode): v.GenericSchema<number> =>
-  v.custom<number>((value) => Number.isInteger(value) && min <= (value as number) && (value as number) <= max, code);
+  v.custom<number>(
+    (value) => Number.isInteger(value) && min <= (value as number) && (value as number) <= max,
+    code,
+  );
 
 export const text = (max: number): v.GenericSchema<string> =>
   v.pipe(v.string(), v.transform(wellFormed), v.maxLength(max, 'tooLong'));
@@ -36,7 +46,11 @@ export const wallTime = whole(0, at(dayFrom(2200, 1, 1)), 'badDate');
 const timeOfDay = whole(0, DAY, 'invalid');
 
 const dayHours = v.pipe(
-  v.object({ open: timeOfDay, close: timeOfDay, breaks: v.array(v.object({ start: timeOfDay, end: timeOfDay })) }),
+  v.object({
+    open: timeOfDay,
+    close: timeOfDay,
+    breaks: v.array(v.object({ start: timeOfDay, end: timeOfDay })),
+  }),
   v.check(
     (hours) => hoursFault(hours) === null,
     ({ input }) => hoursFault(input) ?? 'invalid',
@@ -126,7 +140,10 @@ export const draftSchema = v.object({
   notes: v.optional(notes, ''),
 });
 
-export const paymentSchema = v.object({ paymentMethod: v.nullable(v.picklist(PAYMENT_METHODS)), tip: price });
+export const paymentSchema = v.object({
+  paymentMethod: v.nullable(v.picklist(PAYMENT_METHODS)),
+  tip: price,
+});
 
 export type Draft = v.InferInput<typeof draftSchema>;
 export type BarberInput = v.InferInput<typeof barberSchema>;
@@ -137,9 +154,17 @@ export type ExceptionInput = v.InferInput<typeof exceptionSchema>;
 const AS_CODES = { abortPipeEarly: true, message: 'invalid' };
 
 /** Why each field would be refused, if any would. A fault of no single field is under `form`. */
-export function faultsIn(schema: v.GenericSchema, input: unknown): Record<string, RefusalCode> | undefined {
+export function faultsIn(
+  schema: v.GenericSchema,
+  input: unknown,
+): Record<string, RefusalCode> | undefined {
   const { issues } = v.safeParse(schema, input, AS_CODES);
-  return issues && Object.fromEntries(issues.map(({ path, message }) => [String(path?.[0].key ?? 'form'), message as RefusalCode]));
+  return (
+    issues &&
+    Object.fromEntries(
+      issues.map(({ path, message }) => [String(path?.[0].key ?? 'form'), message as RefusalCode]),
+    )
+  );
 }
 
 /** The cleaned value, or a refusal. */

@@ -40,4 +40,7 @@ export function subtract(spans: readonly Span[], holes: readonly Span[]): Span[]
 export const clip = (spans: readonly Span[], window: Span): Span[] =>
   spans
     .filter((span) => overlaps(span, window))
-    .map((span) => ({ start: Math.max(span.start, window.start), end: Math.min(span.end, window.end) }));
+    .map((span) => ({
+      start: Math.max(span.start, window.start),
+      end: Math.min(span.end, window.end),
+    }));

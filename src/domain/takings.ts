@@ -3,7 +3,10 @@ import type { Money } from './money';
 import type { WallTime } from './time';
 
 /** Over, and still neither done, cancelled nor a no-show. */
-export const isUnmarked = ({ status, end }: Pick<Appointment, 'status' | 'end'>, now: WallTime): boolean => status === 'booked' && end <= now;
+export const isUnmarked = (
+  { status, end }: Pick<Appointment, 'status' | 'end'>,
+  now: WallTime,
+): boolean => status === 'booked' && end <= now;
 
 export interface Takings {
   revenue: Money;
@@ -11,7 +14,10 @@ export interface Takings {
 }
 
 /** What the done ones brought in, by one payment method if given. Null is those with none recorded. */
-export function takingsOf(appointments: readonly Appointment[], method?: PaymentMethod | null): Takings {
+export function takingsOf(
+  appointments: readonly Appointment[],
+  method?: PaymentMethod | null,
+): Takings {
   const takings = { revenue: 0, tips: 0 };
   for (const { status, paymentMethod, totalPrice, tip } of appointments) {
     if (status !== 'done' || (method !== undefined && method !== paymentMethod)) continue;

@@ -14,4 +14,6 @@ export function fold(text: string): string {
 
 /** Drops NULs and halves of emoji, which SQLite and links cannot carry. */
 export const wellFormed = (text: string): string =>
-  text.replace(/[\ud800-\udbff][\udc00-\udfff]|[\0\ud800-\udfff]/g, (found) => (found.length === 2 ? found : ''));
+  text.replace(/[\ud800-\udbff][\udc00-\udfff]|[\0\ud800-\udfff]/g, (found) =>
+    found.length === 2 ? found : '',
+  );

@@ -50,6 +50,9 @@ export function partsOf(day: Day): DayParts {
 export const startOfWeek = (day: Day, weekStart: Weekday): Day =>
   day - ((weekdayOf(day) - weekStart + 7) % 7);
 
+export const weekdaysFrom = (weekStart: Weekday): Weekday[] =>
+  WEEKDAYS.map((offset) => ((weekStart + offset) % 7) as Weekday);
+
 export function startOfMonth(day: Day, monthsAhead = 0): Day {
   const { year, month } = partsOf(day);
   return dayFrom(year, month + monthsAhead, 1);
@@ -63,7 +66,8 @@ export const twoDigits = (value: number): string => String(value).padStart(2, '0
 export const isoDay = (day: Day): string => stampOf(day * DAY_MS).slice(0, 10);
 export const isoTime = (time: TimeOfDay): string =>
   `${twoDigits(Math.floor(time / 60))}:${twoDigits(time % 60)}`;
-export const isoWall = (wall: WallTime): string => `${isoDay(dayOf(wall))}T${isoTime(timeOf(wall))}`;
+export const isoWall = (wall: WallTime): string =>
+  `${isoDay(dayOf(wall))}T${isoTime(timeOf(wall))}`;
 
 export function parseIsoDay(text: string): Day | null {
   const match = /^([12]\d{3})-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/.exec(text);

@@ -1,7 +1,8 @@
 import type { Language } from '../domain/model';
 
 /** A sentence in every language, or its singular and plural. A missing one fails the type check. */
-export type Entry = Record<Language, string> | Record<Language, readonly [one: string, other: string]>;
+export type Entry =
+  Record<Language, string> | Record<Language, readonly [one: string, other: string]>;
 
 export type Entries = Record<string, Entry>;
 
@@ -10,4 +11,7 @@ export interface Catalogue<Own extends Entries = Entries> {
   entries: Own;
 }
 
-export const catalogue = <const Own extends Entries>(name: string, entries: Own): Catalogue<Own> => ({ name, entries });
+export const catalogue = <const Own extends Entries>(
+  name: string,
+  entries: Own,
+): Catalogue<Own> => ({ name, entries });

@@ -6,4 +6,5 @@ import type { Language } from '../domain/model';
 
 const NAMES: Record<Language, { countries: Record<string, string | string[]> }> = { en, es, pt };
 
-export const countryName = (code: string, language: Language): string => [NAMES[language].countries[code]].flat()[0] ?? code;
+export const countryName = (code: string, language: Language): string =>
+  [NAMES[language].countries[code]].flat()[0] ?? code;

@@ -1,7 +1,17 @@
 import type { Region } from '../domain/model';
 import type { Money } from '../domain/money';
 import type { Span } from '../domain/spans';
-import { DAY, DAY_MS, isoTime, timeOf, twoDigits, type Day, type TimeOfDay, type WallTime, type Weekday } from '../domain/time';
+import {
+  DAY,
+  DAY_MS,
+  isoTime,
+  timeOf,
+  twoDigits,
+  type Day,
+  type TimeOfDay,
+  type WallTime,
+  type Weekday,
+} from '../domain/time';
 
 const DAY_STYLES = {
   /** Thu 14 Jan */
@@ -44,7 +54,12 @@ export const capitalised = (text: string): string => text.charAt(0).toUpperCase(
 const A_MONDAY: Day = 4;
 
 /** Intl formatters are slow to build on a phone, so each is built on first use and kept. */
-export function createFormat({ language, country, currency, hour12 }: Omit<Region, 'weekStart'>): Format {
+export function createFormat({
+  language,
+  country,
+  currency,
+  hour12,
+}: Omit<Region, 'weekStart'>): Format {
   const locale = `${language}-${country}`;
   const dates: Partial<Record<DayStyle, Intl.DateTimeFormat>> = {};
   const numbers: Record<string, Intl.NumberFormat> = {};
@@ -53,12 +68,18 @@ export function createFormat({ language, country, currency, hour12 }: Omit<Regio
     (numbers[name] ??= new Intl.NumberFormat(locale, options)).format(value);
 
   const day: Format['day'] = (value, style = 'short') =>
-    (dates[style] ??= new Intl.DateTimeFormat(locale, { ...DAY_STYLES[style], timeZone: 'UTC' })).format(value * DAY_MS);
+    (dates[style] ??= new Intl.DateTimeFormat(locale, {
+      ...DAY_STYLES[style],
+      timeZone: 'UTC',
+    })).format(value * DAY_MS);
 
   const clock: Format['clock'] = (value) => {
     const minutes = timeOf(value);
     if (!hour12) return { digits: isoTime(minutes), half: '' };
-    return { digits: `${Math.floor(minutes / 60) % 12 || 12}:${twoDigits(minutes % 60)}`, half: minutes < DAY / 2 ? 'am' : 'pm' };
+    return {
+      digits: `${Math.floor(minutes / 60) % 12 || 12}:${twoDigits(minutes % 60)}`,
+      half: minutes < DAY / 2 ? 'am' : 'pm',
+    };
   };
 
   const time: Format['time'] = (value) => {
@@ -86,7 +107,10 @@ export function createFormat({ language, country, currency, hour12 }: Omit<Regio
       amount % 100 === 0
         ? figure('money', { style: 'currency', currency }, amount / 100)
         : figure('cents', { style: 'currency', currency, minimumFractionDigits: 2 }, amount / 100),
-    amount: (amount) => (amount % 100 === 0 ? String(amount / 100) : figure('amount', { useGrouping: false, minimumFractionDigits: 2 }, amount / 100)),
+    amount: (amount) =>
+      amount % 100 === 0
+        ? String(amount / 100)
+        : figure('amount', { useGrouping: false, minimumFractionDigits: 2 }, amount / 100),
     number: (value) => figure('number', { maximumFractionDigits: 2 }, value),
   };
 }

@@ -4,9 +4,15 @@ import type { Language } from '../domain/model';
 import type { Catalogue, Entries, Entry } from './catalogue';
 import { commonText } from './text/common';
 
-type Holes<Sentence> = Sentence extends `${string}{{${infer Name}}}${infer Rest}` ? Name | Holes<Rest> : never;
-type Needs<One extends Entry> = One['en'] extends string ? Holes<One['en']> : 'count' | Holes<One['en'][number]>;
-type Values<One extends Entry> = [Needs<One>] extends [never] ? [] : [Record<Needs<One>, string | number>];
+type Holes<Sentence> = Sentence extends `${string}{{${infer Name}}}${infer Rest}`
+  ? Name | Holes<Rest>
+  : never;
+type Needs<One extends Entry> = One['en'] extends string
+  ? Holes<One['en']>
+  : 'count' | Holes<One['en'][number]>;
+type Values<One extends Entry> = [Needs<One>] extends [never]
+  ? []
+  : [Record<Needs<One>, string | number>];
 
 export type Common = typeof commonText.entries;
 type WithCommon<Own extends Entries> = Own & Omit<Common, keyof Own>;
@@ -34,12 +40,20 @@ function load({ name, entries }: Catalogue, language: Language): void {
     const own = entry[language];
     if (typeof own === 'string') return [[key, own]];
     // The plural rules count a Portuguese zero as singular, which nobody writes.
-    return [[`${key}_zero`, own[1]], [`${key}_one`, own[0]], [`${key}_many`, own[1]], [`${key}_other`, own[1]]];
+    return [
+      [`${key}_zero`, own[1]],
+      [`${key}_one`, own[0]],
+      [`${key}_many`, own[1]],
+      [`${key}_other`, own[1]],
+    ];
   });
   i18next.addResourceBundle(language, name, Object.fromEntries(sentences));
 }
 
-export function translator<Own extends Entries>(text: Catalogue<Own>, language: Language): Translate<Own> {
+export function translator<Own extends Entries>(
+  text: Catalogue<Own>,
+  language: Language,
+): Translate<Own> {
   load(commonText, language);
   load(text, language);
   return (key, ...[values]) => {

@@ -8,5 +8,8 @@ export const LanguageContext = createContext<Language>('en');
 
 export function useText<Own extends Entries = Common>(text?: Catalogue<Own>): Translate<Own> {
   const language = use(LanguageContext);
-  return useMemo(() => translator(text ?? (commonText as Catalogue as Catalogue<Own>), language), [text, language]);
+  return useMemo(
+    () => translator(text ?? (commonText as Catalogue as Catalogue<Own>), language),
+    [text, language],
+  );
 }

@@ -27,9 +27,19 @@ function useFill(kind: Kind): ViewStyle | null {
 
 const LABEL_TONE: Record<Kind, Tone> = { primary: 'onAccent', secondary: 'ink', quiet: 'accent' };
 
-export function Button({ label, icon, kind = 'secondary', grow, floating, ...props }: ButtonProps): ReactNode {
+export function Button({
+  label,
+  icon,
+  kind = 'secondary',
+  grow,
+  floating,
+  ...props
+}: ButtonProps): ReactNode {
   return (
-    <Touchable {...props} style={[styles.button, useFill(kind), grow && styles.grow, floating && styles.floating]}>
+    <Touchable
+      {...props}
+      style={[styles.button, useFill(kind), grow && styles.grow, floating && styles.floating]}
+    >
       {icon && <Icon glyph={icon} tone={LABEL_TONE[kind]} size={20} />}
       <Text variant="strong" tone={LABEL_TONE[kind]} center>
         {label}
@@ -39,10 +49,40 @@ export function Button({ label, icon, kind = 'secondary', grow, floating, ...pro
 }
 
 /** The label is read out, not shown. */
-export function IconButton({ label, icon, kind = 'quiet', floating, ...props }: Omit<ButtonProps, 'grow'> & { icon: Glyph }): ReactNode {
+export function IconButton({
+  label,
+  icon,
+  kind = 'quiet',
+  floating,
+  ...props
+}: Omit<ButtonProps, 'grow'> & { icon: Glyph }): ReactNode {
   return (
-    <Touchable {...props} aria-label={label} style={[styles.icon, useFill(kind), floating && [styles.floating, styles.large]]}>
+    <Touchable
+      {...props}
+      aria-label={label}
+      style={[styles.icon, useFill(kind), floating && [styles.floating, styles.large]]}
+    >
       <Icon glyph={icon} tone={kind === 'primary' ? 'onAccent' : 'ink'} size={floating ? 26 : 24} />
+    </Touchable>
+  );
+}
+
+/** One of a row of equal buttons, with its icon above its label. */
+export function Tile({
+  label,
+  icon,
+  onPress,
+}: Pick<ButtonProps, 'label' | 'onPress'> & { icon: Glyph }): ReactNode {
+  const colors = useColors();
+  return (
+    <Touchable
+      onPress={onPress}
+      style={[styles.tile, { backgroundColor: colors.surface, borderColor: colors.rule }]}
+    >
+      <Icon glyph={icon} tone="accent" />
+      <Text variant="small" center>
+        {label}
+      </Text>
     </Touchable>
   );
 }
@@ -59,7 +99,21 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   grow: { flexGrow: 1 },
-  icon: { width: TARGET, alignItems: 'center', justifyContent: 'center', borderRadius: radius.control },
+  tile: {
+    flex: 1,
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: 2,
+    paddingVertical: 10,
+    borderRadius: radius.control,
+    borderWidth: 1,
+  },
+  icon: {
+    width: TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.control,
+  },
   floating: { borderRadius: radius.round, boxShadow: FLOATING_SHADOW },
   large: { width: 56, height: 56 },
 });

@@ -17,12 +17,34 @@ interface ChipProps {
   dot?: string;
 }
 
-export function Chip({ label, spoken, onPress, selected = false, role = 'button', icon, dot }: ChipProps): ReactNode {
+export function Chip({
+  label,
+  spoken,
+  onPress,
+  selected = false,
+  role = 'button',
+  icon,
+  dot,
+}: ChipProps): ReactNode {
   const colors = useColors();
   const tone = selected ? 'ground' : 'ink';
   return (
-    <Touchable role={role} aria-label={spoken} aria-checked={role === 'button' ? undefined : selected} onPress={onPress} style={styles.target}>
-      <View style={[styles.chip, { backgroundColor: selected ? colors.ink : colors.surface, borderColor: selected ? colors.ink : colors.rule }]}>
+    <Touchable
+      role={role}
+      aria-label={spoken}
+      aria-checked={role === 'button' ? undefined : selected}
+      onPress={onPress}
+      style={styles.target}
+    >
+      <View
+        style={[
+          styles.chip,
+          {
+            backgroundColor: selected ? colors.ink : colors.surface,
+            borderColor: selected ? colors.ink : colors.rule,
+          },
+        ]}
+      >
         {dot !== undefined && <Dot color={dot} />}
         {icon && <Icon glyph={icon} tone={tone} size={16} />}
         <Text variant="label" tone={tone}>
@@ -40,7 +62,13 @@ export function ChipWrap({ children }: { children: ReactNode }): ReactNode {
 /** One line of chips that scrolls sideways, edge to edge. */
 export function ChipStrip({ children }: { children: ReactNode }): ReactNode {
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.scroller} contentContainerStyle={styles.strip}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.strip}
+    >
       {children}
     </ScrollView>
   );
@@ -63,7 +91,13 @@ export function Choice<Value>({ label, options, value, onChange }: ChoiceProps<V
   return (
     <View role="radiogroup" aria-label={label} style={styles.wrap}>
       {options.map(({ value: own, ...chip }) => (
-        <Chip key={String(own)} {...chip} role="radio" selected={own === value} onPress={() => onChange(own)} />
+        <Chip
+          key={String(own)}
+          {...chip}
+          role="radio"
+          selected={own === value}
+          onPress={() => onChange(own)}
+        />
       ))}
     </View>
   );

@@ -17,12 +17,24 @@ interface InputProps extends Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
 }
 
-function Input({ label, error, before, after, ...props }: InputProps & { before?: ReactNode; after?: ReactNode }): ReactNode {
+function Input({
+  label,
+  error,
+  before,
+  after,
+  ...props
+}: InputProps & { before?: ReactNode; after?: ReactNode }): ReactNode {
   const colors = useColors();
   const [focused, setFocused] = useState(false);
   const edge = error ? colors.accent : colors[focused ? 'ink' : 'outline'];
   return (
-    <View style={[styles.box, { backgroundColor: colors.surface, borderColor: edge }, focused && { boxShadow: `0 0 0 1px ${edge}` }]}>
+    <View
+      style={[
+        styles.box,
+        { backgroundColor: colors.surface, borderColor: edge },
+        focused && { boxShadow: `0 0 0 1px ${edge}` },
+      ]}
+    >
       {before}
       <TextInput
         aria-label={label}
@@ -92,7 +104,11 @@ export function SearchField(input: InputProps): ReactNode {
           <Icon glyph={Search} tone="muted" size={20} />
         </View>
       }
-      after={input.value !== '' && <IconButton icon={X} label={t('clear')} onPress={() => input.onChangeText('')} />}
+      after={
+        input.value !== '' && (
+          <IconButton icon={X} label={t('clear')} onPress={() => input.onChangeText('')} />
+        )
+      }
     />
   );
 }

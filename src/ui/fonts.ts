@@ -5,6 +5,10 @@ import { useFonts } from 'expo-font';
 
 /** True once the fonts have loaded or failed: the book must open either way. */
 export function useFontsSettled(): boolean {
-  const [loaded, error] = useFonts({ Besley_700Bold, PublicSans_400Regular, PublicSans_600SemiBold });
+  const [loaded, error] = useFonts({
+    Besley_700Bold,
+    PublicSans_400Regular,
+    PublicSans_600SemiBold,
+  });
   return loaded || error !== null;
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Text } from './text';
 import { space, useColors, type Space } from './theme';
@@ -11,11 +11,32 @@ interface BoxProps extends ViewProps {
 }
 
 export function Column({ gap = 'none', grow, inset, style, ...props }: BoxProps): ReactNode {
-  return <View {...props} style={[{ gap: space[gap] }, grow && styles.grow, inset && styles.inset, style]} />;
+  return (
+    <View
+      {...props}
+      style={[{ gap: space[gap] }, grow && styles.grow, inset && styles.inset, style]}
+    />
+  );
 }
 
-export function Inline({ gap = 'sm', wrap, style, ...props }: BoxProps & { wrap?: boolean }): ReactNode {
+export function Inline({
+  gap = 'sm',
+  wrap,
+  style,
+  ...props
+}: BoxProps & { wrap?: boolean }): ReactNode {
   return <Column {...props} gap={gap} style={[styles.inline, wrap && styles.wrap, style]} />;
+}
+
+/** Equal columns, such as two short fields. */
+export function SideBySide({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Inline gap="md" style={{ alignItems: 'flex-start' }}>
+      {Children.map(children, (child) => (
+        <Column grow>{child}</Column>
+      ))}
+    </Inline>
+  );
 }
 
 export function Rule(): ReactNode {
@@ -45,7 +66,10 @@ export function Section({ title, inset, children }: SectionProps): ReactNode {
 }
 
 /** Props that take covered or off-screen content away from screen readers and the keyboard. */
-export const hiddenIf = (hidden: boolean): ViewProps & { inert: boolean } => ({ 'aria-hidden': hidden, inert: hidden });
+export const hiddenIf = (hidden: boolean): ViewProps & { inert: boolean } => ({
+  'aria-hidden': hidden,
+  inert: hidden,
+});
 
 const styles = StyleSheet.create({
   grow: { flex: 1 },

@@ -12,7 +12,9 @@ export function Dot({ color, size = 10 }: { color: string; size?: number }): Rea
 /** Only the drawing. The control around it carries the role and state. */
 export function CheckMark({ checked, square }: { checked: boolean; square?: boolean }): ReactNode {
   const colors = useColors();
-  const fill = checked ? { backgroundColor: colors.ink, borderColor: colors.ink } : { borderColor: colors.outline };
+  const fill = checked
+    ? { backgroundColor: colors.ink, borderColor: colors.ink }
+    : { borderColor: colors.outline };
   return (
     <View style={[styles.check, fill, square && { borderRadius: radius.tag }]}>
       {checked && <Icon glyph={Check} tone="ground" size={17} />}
@@ -20,7 +22,15 @@ export function CheckMark({ checked, square }: { checked: boolean; square?: bool
   );
 }
 
-export function Tag({ label, icon, warning }: { label: string; icon?: Glyph; warning?: boolean }): ReactNode {
+export function Tag({
+  label,
+  icon,
+  warning,
+}: {
+  label: string;
+  icon?: Glyph;
+  warning?: boolean;
+}): ReactNode {
   const colors = useColors();
   const tone = warning ? 'accent' : 'muted';
   return (
@@ -34,6 +44,20 @@ export function Tag({ label, icon, warning }: { label: string; icon?: Glyph; war
 }
 
 const styles = StyleSheet.create({
-  check: { width: 26, height: 26, borderRadius: 13, borderWidth: 1.5, alignItems: 'center', justifyContent: 'center' },
-  tag: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingHorizontal: 6, paddingVertical: 2, borderRadius: radius.tag },
+  check: {
+    width: 26,
+    height: 26,
+    borderRadius: 13,
+    borderWidth: 1.5,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  tag: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: 6,
+    paddingVertical: 2,
+    borderRadius: radius.tag,
+  },
 });

@@ -13,9 +13,15 @@ export const useCovered = (): boolean => useLayers(({ layers }) => layers.size >
 /** Draws its children above every screen. They see the app's contexts, not the screen's. */
 export function Overlay({ children }: { children: ReactNode }): null {
   const id = useId();
-  useLayoutEffect(() => useLayers.setState(({ layers }) => ({ layers: new Map(layers).set(id, children) })), [id, children]);
   useLayoutEffect(
-    () => () => useLayers.setState(({ layers }) => ({ layers: new Map([...layers].filter(([key]) => key !== id)) })),
+    () => useLayers.setState(({ layers }) => ({ layers: new Map(layers).set(id, children) })),
+    [id, children],
+  );
+  useLayoutEffect(
+    () => () =>
+      useLayers.setState(({ layers }) => ({
+        layers: new Map([...layers].filter(([key]) => key !== id)),
+      })),
     [id],
   );
   return null;
@@ -30,7 +36,12 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
         {children}
       </Column>
       {[...layers].map(([id, layer], index) => (
-        <View key={id} collapsable={false} style={StyleSheet.absoluteFill} {...hiddenIf(index < layers.size - 1)}>
+        <View
+          key={id}
+          collapsable={false}
+          style={StyleSheet.absoluteFill}
+          {...hiddenIf(index < layers.size - 1)}
+        >
           {layer}
         </View>
       ))}

@@ -1,7 +1,13 @@
 import { useDeferredValue, useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { hiddenIf } from './layout';
 import { MOTION_MS } from './theme';
@@ -10,8 +16,20 @@ const GLIDE = { duration: MOTION_MS, easing: Easing.out(Easing.quad) };
 /** A page turns when the finger, carried on for this many seconds, would pass this share of the width. */
 const FLICK = { seconds: 0.15, share: 0.25 };
 
-function Page({ index, position, current, children }: { index: number; position: SharedValue<number>; current: boolean; children: ReactNode }): ReactNode {
-  const sliding = useAnimatedStyle(() => ({ transform: [{ translateX: `${(index - position.get()) * 100}%` }] }));
+function Page({
+  index,
+  position,
+  current,
+  children,
+}: {
+  index: number;
+  position: SharedValue<number>;
+  current: boolean;
+  children: ReactNode;
+}): ReactNode {
+  const sliding = useAnimatedStyle(() => ({
+    transform: [{ translateX: `${(index - position.get()) * 100}%` }],
+  }));
   return (
     <Animated.View style={[StyleSheet.absoluteFill, sliding]}>
       <View collapsable={false} style={styles.fill} {...hiddenIf(!current)}>
@@ -60,7 +78,11 @@ export function Pager({ index, onTurn, children }: PagerProps): ReactNode {
 
   return (
     <GestureDetector gesture={swipe} touchAction="pan-y">
-      <View collapsable={false} style={[styles.fill, styles.window]} onLayout={({ nativeEvent }) => width.set(nativeEvent.layout.width)}>
+      <View
+        collapsable={false}
+        style={[styles.fill, styles.window]}
+        onLayout={({ nativeEvent }) => width.set(nativeEvent.layout.width)}
+      >
         {pages.map((page) => (
           <Page key={page} index={page} position={position} current={page === index}>
             {children(page)}

@@ -24,7 +24,18 @@ interface RowProps {
 }
 
 /** One ruled line of a list, with the page's margins. */
-export function Row({ title, detail, value, icon, leading, trailing, tone, onPress, role = 'button', checked }: RowProps): ReactNode {
+export function Row({
+  title,
+  detail,
+  value,
+  icon,
+  leading,
+  trailing,
+  tone,
+  onPress,
+  role = 'button',
+  checked,
+}: RowProps): ReactNode {
   const style = [styles.row, { borderBottomColor: useColors().rule }];
   const content = (
     <>
@@ -43,7 +54,9 @@ export function Row({ title, detail, value, icon, leading, trailing, tone, onPre
           {value}
         </Text>
       )}
-      {trailing === undefined ? onPress && <Icon glyph={ChevronRight} tone="outline" size={18} /> : trailing}
+      {trailing === undefined
+        ? onPress && <Icon glyph={ChevronRight} tone="outline" size={18} />
+        : trailing}
     </>
   );
   if (!onPress) return <View style={style}>{content}</View>;
@@ -59,16 +72,34 @@ interface ToggleRowProps extends Pick<RowProps, 'title' | 'detail' | 'value' | '
   onChange: (checked: boolean) => unknown;
 }
 
-export function CheckRow({ onChange, radio, ...row }: ToggleRowProps & { radio?: boolean }): ReactNode {
+export function CheckRow({
+  onChange,
+  radio,
+  ...row
+}: ToggleRowProps & { radio?: boolean }): ReactNode {
   const mark = <CheckMark checked={row.checked} square={!radio} />;
-  return <Row {...row} role={radio ? 'radio' : 'checkbox'} trailing={mark} onPress={() => onChange(!row.checked)} />;
+  return (
+    <Row
+      {...row}
+      role={radio ? 'radio' : 'checkbox'}
+      trailing={mark}
+      onPress={() => onChange(!row.checked)}
+    />
+  );
 }
 
 /** The whole row is the switch, which a platform switch nested inside it would not allow. */
 export function SwitchRow({ onChange, ...row }: ToggleRowProps): ReactNode {
   const colors = useColors();
   const track = (
-    <View style={[styles.track, row.checked ? { backgroundColor: colors.accent, alignItems: 'flex-end' } : { backgroundColor: colors.outline }]}>
+    <View
+      style={[
+        styles.track,
+        row.checked
+          ? { backgroundColor: colors.accent, alignItems: 'flex-end' }
+          : { backgroundColor: colors.outline },
+      ]}
+    >
       <Dot color={colors.surface} size={22} />
     </View>
   );

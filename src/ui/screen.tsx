@@ -37,7 +37,16 @@ interface ScreenProps {
   children: ReactNode;
 }
 
-export function Screen({ title, tab, actions, footer, floating, below, scroll = true, children }: ScreenProps): ReactNode {
+export function Screen({
+  title,
+  tab,
+  actions,
+  footer,
+  floating,
+  below,
+  scroll = true,
+  children,
+}: ScreenProps): ReactNode {
   const t = useText();
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -46,7 +55,12 @@ export function Screen({ title, tab, actions, footer, floating, below, scroll = 
   const bottom = tab ? 0 : insets.bottom;
 
   return (
-    <Column grow collapsable={false} style={{ backgroundColor: colors.ground, paddingTop: insets.top, paddingBottom: bottom }} {...hiddenIf(!focused)}>
+    <Column
+      grow
+      collapsable={false}
+      style={{ backgroundColor: colors.ground, paddingTop: insets.top, paddingBottom: bottom }}
+      {...hiddenIf(!focused)}
+    >
       {title !== undefined && (
         <Inline gap="none" style={[styles.header, tab && { paddingLeft: space.lg }]}>
           {!tab && <IconButton icon={ArrowLeft} label={t('back')} onPress={goBack} />}
@@ -58,7 +72,11 @@ export function Screen({ title, tab, actions, footer, floating, below, scroll = 
       )}
       <Column grow>
         {scroll ? (
-          <KeyboardAwareScrollView bottomOffset={FLOATING_CLEARANCE} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <KeyboardAwareScrollView
+            bottomOffset={FLOATING_CLEARANCE}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             {children}
           </KeyboardAwareScrollView>
         ) : (
@@ -71,7 +89,11 @@ export function Screen({ title, tab, actions, footer, floating, below, scroll = 
       </Column>
       {!!footer && (
         <KeyboardStickyView enabled={!tab} offset={{ opened: bottom }}>
-          <Column inset gap="sm" style={[styles.footer, { backgroundColor: colors.ground, borderTopColor: colors.rule }]}>
+          <Column
+            inset
+            gap="sm"
+            style={[styles.footer, { backgroundColor: colors.ground, borderTopColor: colors.rule }]}
+          >
             {footer}
           </Column>
         </KeyboardStickyView>

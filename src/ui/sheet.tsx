@@ -34,15 +34,29 @@ function Panel({ title, onClose, footer, tall, children }: SheetProps): ReactNod
   useBackButton(onClose);
 
   return (
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={[styles.scrim, { backgroundColor: colors.scrim }]}>
-      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={{ flexGrow: tall ? 0 : 1, minHeight: insets.top + space.xl }} />
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={[styles.scrim, { backgroundColor: colors.scrim }]}
+    >
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={onClose}
+        style={{ flexGrow: tall ? 0 : 1, minHeight: insets.top + space.xl }}
+      />
       <ToastSlot failuresOnly />
       <Animated.View
         role="dialog"
         aria-modal
         aria-label={title}
         onAccessibilityEscape={onClose}
-        style={[styles.panel, tall && styles.tall, { backgroundColor: colors.ground, paddingBottom: insets.bottom + space.md }, rising]}
+        style={[
+          styles.panel,
+          tall && styles.tall,
+          { backgroundColor: colors.ground, paddingBottom: insets.bottom + space.md },
+          rising,
+        ]}
       >
         <Inline style={styles.header}>
           <Text variant="heading" role="heading" aria-level={2} grow>
@@ -82,7 +96,12 @@ const styles = StyleSheet.create({
   scrim: { flex: 1, overflow: 'hidden' },
   panel: { flexShrink: 1, borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
   tall: { flex: 1 },
-  header: { paddingLeft: space.lg, paddingRight: space.xs, paddingTop: space.md, paddingBottom: space.xs },
+  header: {
+    paddingLeft: space.lg,
+    paddingRight: space.xs,
+    paddingTop: space.md,
+    paddingBottom: space.xs,
+  },
   body: { paddingBottom: space.xs },
   footer: { paddingTop: space.md },
 });

@@ -47,9 +47,16 @@ interface NoticeProps {
 export function Notice({ text, warning, icon, children }: NoticeProps): ReactNode {
   const colors = useColors();
   return (
-    <Column gap="sm" style={[styles.notice, { backgroundColor: warning ? colors.accentSoft : colors.sunken }]}>
+    <Column
+      gap="sm"
+      style={[styles.notice, { backgroundColor: warning ? colors.accentSoft : colors.sunken }]}
+    >
       <Inline style={styles.top}>
-        <Icon glyph={icon ?? (warning ? TriangleAlert : Info)} tone={warning ? 'accent' : 'muted'} size={20} />
+        <Icon
+          glyph={icon ?? (warning ? TriangleAlert : Info)}
+          tone={warning ? 'accent' : 'muted'}
+          size={20}
+        />
         <Text variant="caption" grow role={warning ? 'alert' : undefined}>
           {text}
         </Text>
@@ -64,7 +71,15 @@ export function Progress({ label, fraction }: { label: string; fraction: number 
   const colors = useColors();
   const percent = Math.round(fraction * 100);
   return (
-    <Column gap="sm" accessible role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percent}>
+    <Column
+      gap="sm"
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+    >
       <Text variant="caption" tone="muted">
         {label}
       </Text>

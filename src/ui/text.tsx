@@ -14,7 +14,15 @@ interface TextProps extends NativeTextProps {
 // Text that is already large reads well with less growth, and would otherwise push its row off screen.
 const LARGEST_SCALED = 36;
 
-export function Text({ variant = 'body', tone = 'ink', center, grow, struck, style, ...props }: TextProps): ReactNode {
+export function Text({
+  variant = 'body',
+  tone = 'ink',
+  center,
+  grow,
+  struck,
+  style,
+  ...props
+}: TextProps): ReactNode {
   const colors = useColors();
   return (
     <NativeText

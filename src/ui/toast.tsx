@@ -40,7 +40,10 @@ export function ToastSlot({ failuresOnly }: { failuresOnly?: boolean }): ReactNo
   if (!toast || (failuresOnly && !toast.failed)) return null;
   const tone = toast.failed ? 'onAccent' : 'ground';
   return (
-    <View role={toast.failed ? 'alert' : 'status'} style={[styles.toast, { backgroundColor: toast.failed ? colors.accent : colors.ink }]}>
+    <View
+      role={toast.failed ? 'alert' : 'status'}
+      style={[styles.toast, { backgroundColor: toast.failed ? colors.accent : colors.ink }]}
+    >
       <Text variant="caption" tone={tone} style={styles.text} onPress={hideToast}>
         {toast.text}
       </Text>

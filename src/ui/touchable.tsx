@@ -26,7 +26,12 @@ export function Touchable({ onPress, style, ...props }: TouchableProps): ReactNo
       role="button"
       {...props}
       onPress={press}
-      style={({ pressed }) => [{ minHeight: TARGET }, style, pressed && { opacity: 0.6 }, props.disabled && { opacity: 0.4 }]}
+      style={({ pressed }) => [
+        { minHeight: TARGET },
+        style,
+        pressed && { opacity: 0.6 },
+        props.disabled && { opacity: 0.4 },
+      ]}
     />
   );
 }

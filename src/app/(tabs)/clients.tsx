@@ -1,6 +1,1 @@
-import type { ReactNode } from 'react';
-import { Screen } from '../../ui/screen';
-
-export default function Tab(): ReactNode {
-  return <Screen tab title="clients">{null}</Screen>;
-}
+export { ClientsScreen as default } from '../../screens/clients/clients-screen';

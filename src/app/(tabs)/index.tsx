@@ -1,6 +1,1 @@
-import type { ReactNode } from 'react';
-import { Screen } from '../../ui/screen';
-
-export default function Tab(): ReactNode {
-  return <Screen tab title="index">{null}</Screen>;
-}
+export { AgendaScreen as default } from '../../screens/agenda/agenda-screen';

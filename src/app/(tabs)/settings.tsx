@@ -1,6 +1,1 @@
-import type { ReactNode } from 'react';
-import { Screen } from '../../ui/screen';
-
-export default function Tab(): ReactNode {
-  return <Screen tab title="settings">{null}</Screen>;
-}
+export { SettingsScreen as default } from '../../screens/settings/settings-screen';

@@ -2,5 +2,9 @@ import type { ReactNode } from 'react';
 import { Screen } from '../../ui/screen';
 
 export default function Tab(): ReactNode {
-  return <Screen tab title="share">{null}</Screen>;
+  return (
+    <Screen tab title="share">
+      {null}
+    </Screen>
+  );
 }

@@ -7,8 +7,16 @@ export const agendaText = catalogue('agenda', {
   backToToday: { en: 'Back to today', es: 'Volver a hoy', pt: 'Voltar a hoje' },
   takenSoFar: { en: '{{amount}} taken', es: '{{amount}} en caja', pt: '{{amount}} em caixa' },
   percentFull: { en: '{{percent}}% full', es: '{{percent}} % ocupado', pt: '{{percent}}% ocupado' },
-  nothingThisDay: { en: 'No appointments this day', es: 'No hay citas este día', pt: 'Nenhum agendamento neste dia' },
-  closedThisDay: { en: 'You are closed, but you can still book.', es: 'Está cerrado, pero puedes dar cita igualmente.', pt: 'Está fechado, mas você ainda pode agendar.' },
+  nothingThisDay: {
+    en: 'No appointments this day',
+    es: 'No hay citas este día',
+    pt: 'Nenhum agendamento neste dia',
+  },
+  closedThisDay: {
+    en: 'You are closed, but you can still book.',
+    es: 'Está cerrado, pero puedes dar cita igualmente.',
+    pt: 'Está fechado, mas você ainda pode agendar.',
+  },
   free: { en: 'Free', es: 'Libre', pt: 'Livre' },
   now: { en: 'Now', es: 'Ahora', pt: 'Agora' },
   allDay: { en: 'All day', es: 'Todo el día', pt: 'O dia todo' },
@@ -21,7 +29,11 @@ export const agendaText = catalogue('agenda', {
   select: { en: 'Select', es: 'Seleccionar', pt: 'Selecionar' },
   selectAll: { en: 'Select all', es: 'Todas', pt: 'Todos' },
   stopSelecting: { en: 'Stop selecting', es: 'Dejar de seleccionar', pt: 'Sair da seleção' },
-  selected: { en: ['{{count}} selected', '{{count}} selected'], es: ['{{count}} seleccionada', '{{count}} seleccionadas'], pt: ['{{count}} selecionado', '{{count}} selecionados'] },
+  selected: {
+    en: ['{{count}} selected', '{{count}} selected'],
+    es: ['{{count}} seleccionada', '{{count}} seleccionadas'],
+    pt: ['{{count}} selecionado', '{{count}} selecionados'],
+  },
   cancelThese: {
     en: ['Cancel {{count}} appointment?', 'Cancel {{count}} appointments?'],
     es: ['¿Cancelar {{count}} cita?', '¿Cancelar {{count}} citas?'],
@@ -29,18 +41,42 @@ export const agendaText = catalogue('agenda', {
   },
   yesCancel: { en: 'Yes, cancel', es: 'Sí, cancelar', pt: 'Sim, cancelar' },
 
-  seatNow: { en: 'Seat a walk-in now', es: 'Atender ahora sin cita', pt: 'Atender um avulso agora' },
+  seatNow: {
+    en: 'Seat a walk-in now',
+    es: 'Atender ahora sin cita',
+    pt: 'Atender um avulso agora',
+  },
 
   runningLate: { en: 'Running late', es: 'Voy con retraso', pt: 'Estou atrasado' },
-  nobodyWaits: { en: 'Nobody has to move', es: 'No hay que mover a nadie', pt: 'Ninguém precisa mudar de horário' },
+  nobodyWaits: {
+    en: 'Nobody has to move',
+    es: 'No hay que mover a nadie',
+    pt: 'Ninguém precisa mudar de horário',
+  },
 
   closeDay: { en: 'Close day', es: 'Cerrar el día', pt: 'Fechar o dia' },
   takings: { en: 'Takings', es: 'Caja', pt: 'Caixa' },
-  pickNoShows: { en: 'Tick anyone who did not come', es: 'Marca a quien no vino', pt: 'Marque quem faltou' },
+  pickNoShows: {
+    en: 'Tick anyone who did not come',
+    es: 'Marca a quien no vino',
+    pt: 'Marque quem faltou',
+  },
   noMethod: { en: 'No method recorded', es: 'Sin forma de pago', pt: 'Sem forma de pagamento' },
-  plusTips: { en: 'plus {{amount}} in tips', es: 'más {{amount}} de propinas', pt: 'mais {{amount}} em gorjetas' },
-  markCountDone: { en: ['Mark {{count}} done', 'Mark {{count}} done'], es: ['Marcar {{count}} hecha', 'Marcar {{count}} hechas'], pt: ['Concluir {{count}}', 'Concluir {{count}}'] },
-  dayClosed: { en: 'Day closed at {{amount}}', es: 'Día cerrado con {{amount}}', pt: 'Dia fechado com {{amount}}' },
+  plusTips: {
+    en: 'plus {{amount}} in tips',
+    es: 'más {{amount}} de propinas',
+    pt: 'mais {{amount}} em gorjetas',
+  },
+  markCountDone: {
+    en: ['Mark {{count}} done', 'Mark {{count}} done'],
+    es: ['Marcar {{count}} hecha', 'Marcar {{count}} hechas'],
+    pt: ['Concluir {{count}}', 'Concluir {{count}}'],
+  },
+  dayClosed: {
+    en: 'Day closed at {{amount}}',
+    es: 'Día cerrado con {{amount}}',
+    pt: 'Dia fechado com {{amount}}',
+  },
 
   tipAgenda: {
     en: 'This is your day. Swipe for the next one, tap a free time to book it, and hold a row to select several.',

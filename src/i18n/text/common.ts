@@ -50,12 +50,17 @@ export const commonText = catalogue('common', {
   deletedClient: { en: 'Deleted client', es: 'Cliente eliminado', pt: 'Cliente excluído' },
   newAppointment: { en: 'New appointment', es: 'Nueva cita', pt: 'Novo agendamento' },
   newClient: { en: 'New client', es: 'Nuevo cliente', pt: 'Novo cliente' },
+  importFile: { en: 'Import a file', es: 'Importar un archivo', pt: 'Importar um arquivo' },
   voiceBooking: { en: 'Voice booking', es: 'Cita por voz', pt: 'Agendar por voz' },
   reschedule: { en: 'Reschedule', es: 'Reprogramar', pt: 'Remarcar' },
   timeOff: { en: 'Time off', es: 'Ausencia', pt: 'Folga' },
   closed: { en: 'Closed', es: 'Cerrado', pt: 'Fechado' },
   outsideHours: { en: 'Outside working hours', es: 'Fuera del horario', pt: 'Fora do expediente' },
-  noShowCount: { en: ['{{count}} no-show', '{{count}} no-shows'], es: ['{{count}} plantón', '{{count}} plantones'], pt: ['{{count}} falta', '{{count}} faltas'] },
+  noShowCount: {
+    en: ['{{count}} no-show', '{{count}} no-shows'],
+    es: ['{{count}} plantón', '{{count}} plantones'],
+    pt: ['{{count}} falta', '{{count}} faltas'],
+  },
   appointmentCount: {
     en: ['{{count}} appointment', '{{count}} appointments'],
     es: ['{{count}} cita', '{{count}} citas'],

@@ -8,13 +8,25 @@ export const pickerText = catalogue('pickers', {
   useTime: { en: 'Use {{time}}', es: 'Usar {{time}}', pt: 'Usar {{time}}' },
   search: { en: 'Search', es: 'Buscar', pt: 'Buscar' },
   nothingFound: { en: 'Nothing found', es: 'Sin resultados', pt: 'Nada encontrado' },
-  searchClients: { en: 'Search by name or phone', es: 'Busca por nombre o teléfono', pt: 'Busque por nome ou telefone' },
-  addAsClient: { en: 'Add “{{name}}” as a new client', es: 'Añadir a «{{name}}» como cliente', pt: 'Adicionar “{{name}}” como cliente' },
+  searchClients: {
+    en: 'Search by name or phone',
+    es: 'Busca por nombre o teléfono',
+    pt: 'Busque por nome ou telefone',
+  },
+  addAsClient: {
+    en: 'Add “{{name}}” as a new client',
+    es: 'Añadir a «{{name}}» como cliente',
+    pt: 'Adicionar “{{name}}” como cliente',
+  },
   withProcessing: { en: '{{time}} processing', es: '{{time}} de espera', pt: '{{time}} de pausa' },
   withCleanup: { en: '{{time}} clean-up', es: '{{time}} de limpieza', pt: '{{time}} de limpeza' },
   showMore: { en: '{{number}} more', es: '{{number}} más', pt: 'Mais {{number}}' },
 
-  discardTitle: { en: 'Discard your changes?', es: '¿Descartar los cambios?', pt: 'Descartar as alterações?' },
+  discardTitle: {
+    en: 'Discard your changes?',
+    es: '¿Descartar los cambios?',
+    pt: 'Descartar as alterações?',
+  },
   discard: { en: 'Discard', es: 'Descartar', pt: 'Descartar' },
   keepEditing: { en: 'Keep editing', es: 'Seguir editando', pt: 'Continuar editando' },
 
@@ -27,7 +39,11 @@ export const pickerText = catalogue('pickers', {
   saveAnyway: { en: 'Save anyway', es: 'Guardar igualmente', pt: 'Salvar mesmo assim' },
   beforeSaving: { en: 'Before you save', es: 'Antes de guardar', pt: 'Antes de salvar' },
 
-  countryTitle: { en: 'Is this the right country?', es: '¿Es este el país correcto?', pt: 'O país está certo?' },
+  countryTitle: {
+    en: 'Is this the right country?',
+    es: '¿Es este el país correcto?',
+    pt: 'O país está certo?',
+  },
   countryAssumed: {
     en: 'Numbers without + are read as numbers in: {{country}}.',
     es: 'Los números sin + se leen como números de: {{country}}.',

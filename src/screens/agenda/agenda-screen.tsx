@@ -31,12 +31,31 @@ function FloatingActions({ day, barberId }: { day: Day; barberId: string | null 
   return (
     <>
       {day === today ? (
-        <Button floating icon={Armchair} label={t('walkIn')} onPress={() => openSheet(WalkInSheet, { barberId })} />
+        <Button
+          floating
+          icon={Armchair}
+          label={t('walkIn')}
+          onPress={() => openSheet(WalkInSheet, { barberId })}
+        />
       ) : (
         <Button floating label={t('backToToday')} onPress={() => setDay(today)} />
       )}
-      <IconButton floating kind="secondary" icon={Mic} label={t('voiceBooking')} onPress={() => router.navigate('/voice')} />
-      <IconButton floating kind="primary" icon={Plus} label={t('newAppointment')} onPress={() => openNewAppointment({ day, barberIds: barberId === null ? undefined : [barberId] })} />
+      <IconButton
+        floating
+        kind="secondary"
+        icon={Mic}
+        label={t('voiceBooking')}
+        onPress={() => router.navigate('/voice')}
+      />
+      <IconButton
+        floating
+        kind="primary"
+        icon={Plus}
+        label={t('newAppointment')}
+        onPress={() =>
+          openNewAppointment({ day, barberIds: barberId === null ? undefined : [barberId] })
+        }
+      />
     </>
   );
 }
@@ -60,7 +79,8 @@ export function AgendaScreen(): ReactNode {
 
   function page(index: number): ReactNode {
     const from = index * stride + (first % stride);
-    if (view === 'list') return <DayList day={from} barberId={barberId} selected={selected} onToggle={toggle} />;
+    if (view === 'list')
+      return <DayList day={from} barberId={barberId} selected={selected} onToggle={toggle} />;
     return <Timeline from={from} to={from + stride - 1} barberId={barberId} />;
   }
 
@@ -69,7 +89,11 @@ export function AgendaScreen(): ReactNode {
       tab
       scroll={false}
       floating={!selecting && <FloatingActions day={day} barberId={barberId} />}
-      footer={selecting && <SelectionBar day={day} barberId={barberId} selected={selected} onSelect={select} />}
+      footer={
+        selecting && (
+          <SelectionBar day={day} barberId={barberId} selected={selected} onSelect={select} />
+        )
+      }
       below={
         <>
           <AdBanner />

@@ -27,7 +27,14 @@ export function useSpoken(booking: Booking): string {
   const naming = useNaming();
   const { isTeam, barberById } = useShop();
   const { client, lines, barberId, totalPrice, status } = booking;
-  return dotted(format.span(booking), naming.client(client), naming.services(lines), isTeam && barberById(barberId)?.name, format.money(totalPrice), t(status));
+  return dotted(
+    format.span(booking),
+    naming.client(client),
+    naming.services(lines),
+    isTeam && barberById(barberId)?.name,
+    format.money(totalPrice),
+    t(status),
+  );
 }
 
 function DoneTick({ booking }: { booking: Booking }): ReactNode {
@@ -37,7 +44,15 @@ function DoneTick({ booking }: { booking: Booking }): ReactNode {
   const label = `${t('done')}: ${useNaming().client(booking.client)}, ${useFormat().time(booking.start)}`;
   const payment = { label: t('payment'), onPress: () => openPayment(booking) };
   return (
-    <Touchable role="checkbox" aria-checked={done} aria-label={label} style={styles.tick} onPress={() => (done ? changes.mark([booking], 'booked') : changes.mark([booking], 'done', payment))}>
+    <Touchable
+      role="checkbox"
+      aria-checked={done}
+      aria-label={label}
+      style={styles.tick}
+      onPress={() =>
+        done ? changes.mark([booking], 'booked') : changes.mark([booking], 'done', payment)
+      }
+    >
       <CheckMark checked={done} />
     </Touchable>
   );
@@ -51,7 +66,12 @@ interface BookingRowProps {
   onToggle: (id: string) => void;
 }
 
-export const BookingRow = memo(function BookingRow({ booking, overnight, selected, onToggle }: BookingRowProps): ReactNode {
+export const BookingRow = memo(function BookingRow({
+  booking,
+  overnight,
+  selected,
+  onToggle,
+}: BookingRowProps): ReactNode {
   const t = useText(agendaText);
   const colors = useColors();
   const format = useFormat();
@@ -68,7 +88,14 @@ export const BookingRow = memo(function BookingRow({ booking, overnight, selecte
   const toggle = (): void => onToggle(id);
 
   return (
-    <View style={[styles.row, ledger.ruled, { borderBottomColor: colors.rule }, selected && { backgroundColor: colors.sunken }]}>
+    <View
+      style={[
+        styles.row,
+        ledger.ruled,
+        { borderBottomColor: colors.rule },
+        selected && { backgroundColor: colors.sunken },
+      ]}
+    >
       <Touchable
         role={selecting ? 'checkbox' : 'button'}
         aria-checked={selected}
@@ -93,10 +120,21 @@ export const BookingRow = memo(function BookingRow({ booking, overnight, selecte
             <Text variant="name" tone={tone} struck={struck}>
               {naming.client(client)}
             </Text>
-            {(client?.rating === 'vip' || client?.rating === 'problematic') && <Icon glyph={RATING_ICONS[client.rating]} tone={client.rating === 'vip' ? 'muted' : 'accent'} size={14} />}
+            {(client?.rating === 'vip' || client?.rating === 'problematic') && (
+              <Icon
+                glyph={RATING_ICONS[client.rating]}
+                tone={client.rating === 'vip' ? 'muted' : 'accent'}
+                size={14}
+              />
+            )}
           </Inline>
           <Text variant="caption" tone="muted">
-            {dotted(overnight && t('fromDayBefore'), naming.services(booking.lines), (isTeam || !barber?.active) && barber?.name, format.money(booking.totalPrice))}
+            {dotted(
+              overnight && t('fromDayBefore'),
+              naming.services(booking.lines),
+              (isTeam || !barber?.active) && barber?.name,
+              format.money(booking.totalPrice),
+            )}
           </Text>
           {(struck || status === 'noshow') && (
             <Inline style={styles.status}>
@@ -114,7 +152,13 @@ export const BookingRow = memo(function BookingRow({ booking, overnight, selecte
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   main: { flex: 1, paddingVertical: 10 },
-  bar: { width: 4, alignSelf: 'stretch', marginVertical: 2, marginRight: space.xs, borderRadius: 2 },
+  bar: {
+    width: 4,
+    alignSelf: 'stretch',
+    marginVertical: 2,
+    marginRight: space.xs,
+    borderRadius: 2,
+  },
   status: { paddingTop: 2 },
   tick: { width: 58, alignItems: 'center', justifyContent: 'center' },
 });

@@ -28,26 +28,57 @@ export function CloseDaySheet({ onClose, ...page }: DayProps & { onClose: () => 
   const bookings = useDay(page)?.bookings ?? [];
   const unmarked = bookings.filter((booking) => isUnmarked(booking, now));
   const done = unmarked.map(({ id }) => id).filter((id) => !absent.includes(id));
-  const closed = bookings.map((booking): Booking => (done.includes(booking.id) ? { ...booking, status: 'done' } : booking));
+  const closed = bookings.map((booking): Booking =>
+    done.includes(booking.id) ? { ...booking, status: 'done' } : booking,
+  );
   const total = takingsOf(closed);
-  const plusTips = (tips: number): string | undefined => (tips > 0 ? t('plusTips', { amount: money(tips) }) : undefined);
+  const plusTips = (tips: number): string | undefined =>
+    tips > 0 ? t('plusTips', { amount: money(tips) }) : undefined;
 
   async function close(): Promise<void> {
-    if (await write(closeDay, { done, noshow: absent }, { done: t('dayClosed', { amount: money(total.revenue) }) })) onClose();
+    if (
+      await write(
+        closeDay,
+        { done, noshow: absent },
+        { done: t('dayClosed', { amount: money(total.revenue) }) },
+      )
+    )
+      onClose();
   }
 
-  const label = dotted(t('markCountDone', { count: done.length }), absent.length > 0 && t('noShowCount', { count: absent.length }));
+  const label = dotted(
+    t('markCountDone', { count: done.length }),
+    absent.length > 0 && t('noShowCount', { count: absent.length }),
+  );
   return (
-    <Sheet title={t(unmarked.length > 0 ? 'closeDay' : 'takings')} onClose={onClose} footer={unmarked.length > 0 && <Button kind="primary" label={label} onPress={close} />}>
+    <Sheet
+      title={t(unmarked.length > 0 ? 'closeDay' : 'takings')}
+      onClose={onClose}
+      footer={unmarked.length > 0 && <Button kind="primary" label={label} onPress={close} />}
+    >
       <Column inset>
         <Text variant="figure">{money(total.revenue)}</Text>
         <Text variant="caption" tone="muted">
-          {dotted(naming.date(page.day), barberById(page.barberId ?? '')?.name, plusTips(total.tips))}
+          {dotted(
+            naming.date(page.day),
+            barberById(page.barberId ?? '')?.name,
+            plusTips(total.tips),
+          )}
         </Text>
       </Column>
       {[...PAYMENT_METHODS, null].map((method) => {
         const { revenue, tips } = takingsOf(closed, method);
-        return revenue + tips > 0 && <Row key={method} icon={method ? METHOD_ICONS[method] : CircleDashed} title={t(method ?? 'noMethod')} detail={plusTips(tips)} value={money(revenue)} />;
+        return (
+          revenue + tips > 0 && (
+            <Row
+              key={method}
+              icon={method ? METHOD_ICONS[method] : CircleDashed}
+              title={t(method ?? 'noMethod')}
+              detail={plusTips(tips)}
+              value={money(revenue)}
+            />
+          )
+        );
       })}
       {unmarked.length > 0 && (
         <Section title={t('pickNoShows')}>
@@ -58,7 +89,9 @@ export function CloseDaySheet({ onClose, ...page }: DayProps & { onClose: () => 
               detail={dotted(time(start), money(totalPrice))}
               value={absent.includes(id) ? t('noshow') : undefined}
               checked={absent.includes(id)}
-              onChange={(checked) => setAbsent(checked ? [...absent, id] : absent.filter((other) => other !== id))}
+              onChange={(checked) =>
+                setAbsent(checked ? [...absent, id] : absent.filter((other) => other !== id))
+              }
             />
           ))}
         </Section>

@@ -30,7 +30,11 @@ export function DayHeader({ day, barberId }: DayProps): ReactNode {
   return (
     <Column style={styles.header}>
       <Inline gap="none">
-        <Touchable aria-label={`${naming.date(day)}. ${t('goToDay')}`} onPress={async () => setDay((await pickDay(t('goToDay'), day)) ?? day)} style={styles.date}>
+        <Touchable
+          aria-label={`${naming.date(day)}. ${t('goToDay')}`}
+          onPress={async () => setDay((await pickDay(t('goToDay'), day)) ?? day)}
+          style={styles.date}
+        >
           <Text variant="title">{naming.date(day)}</Text>
           <Icon glyph={ChevronDown} tone="muted" size={18} />
         </Touchable>
@@ -38,7 +42,11 @@ export function DayHeader({ day, barberId }: DayProps): ReactNode {
         <IconButton icon={ChevronRight} label={t('nextDay')} onPress={() => setDay(day + 1)} />
       </Inline>
       <Text variant="caption" tone="muted" aria-live="polite" style={styles.summary}>
-        {dotted(naming.nearDay(day), count !== undefined && t('appointmentCount', { count }), revenue > 0 && t('takenSoFar', { amount: format.money(revenue) }))}
+        {dotted(
+          naming.nearDay(day),
+          count !== undefined && t('appointmentCount', { count }),
+          revenue > 0 && t('takenSoFar', { amount: format.money(revenue) }),
+        )}
       </Text>
     </Column>
   );

@@ -24,29 +24,56 @@ interface DayListProps extends DayProps {
 // A day of up to this many lines is shown from its top, whatever the hour.
 const FITS_ON_SCREEN = 6;
 
-export const DayList = memo(function DayList({ day, barberId, selected, onToggle }: DayListProps): ReactNode {
+export const DayList = memo(function DayList({
+  day,
+  barberId,
+  selected,
+  onToggle,
+}: DayListProps): ReactNode {
   const t = useText(agendaText);
   const now = useNow();
   const usableMin = useUsableMin();
   const agenda = useDay({ day, barberId });
-  const entries = useMemo(() => agenda && entriesOf(agenda, day, now, usableMin), [agenda, day, now, usableMin]);
+  const entries = useMemo(
+    () => agenda && entriesOf(agenda, day, now, usableMin),
+    [agenda, day, now, usableMin],
+  );
   if (!agenda || !entries) return null;
 
   function line({ item }: { item: Entry }): ReactNode {
     if (item.kind === 'now') return <NowLine now={item.start} />;
     if (item.kind === 'gap') return <GapRow gap={item} />;
     if (item.kind === 'off') return <TimeOffRow span={item} exception={item.exception} />;
-    return <BookingRow booking={item.booking} overnight={item.start < at(day)} selected={selected.size > 0 ? selected.has(item.key) : undefined} onToggle={onToggle} />;
+    return (
+      <BookingRow
+        booking={item.booking}
+        overnight={item.start < at(day)}
+        selected={selected.size > 0 ? selected.has(item.key) : undefined}
+        onToggle={onToggle}
+      />
+    );
   }
 
   const closed = agenda.availability.every(({ shifts }) => shifts.length === 0);
   const empty = !entries.some(({ kind }) => kind === 'booking') && (
-    <Empty icon={Scissors} title={t('nothingThisDay')} detail={closed ? t('closedThisDay') : undefined}>
-      <Button icon={Plus} label={t('add')} onPress={() => openNewAppointment({ day, barberIds: barberId === null ? undefined : [barberId] })} />
+    <Empty
+      icon={Scissors}
+      title={t('nothingThisDay')}
+      detail={closed ? t('closedThisDay') : undefined}
+    >
+      <Button
+        icon={Plus}
+        label={t('add')}
+        onPress={() =>
+          openNewAppointment({ day, barberIds: barberId === null ? undefined : [barberId] })
+        }
+      />
     </Empty>
   );
   // Today opens one line above whoever is in the chair.
-  const current = entries.some(({ kind }) => kind === 'now') ? entries.findIndex(({ end }) => end >= now) - 1 : 0;
+  const current = entries.some(({ kind }) => kind === 'now')
+    ? entries.findIndex(({ end }) => end >= now) - 1
+    : 0;
 
   return (
     <LegendList

@@ -14,7 +14,11 @@ const TIPS = ['tipAgenda', 'tipVoice', 'tipClients'] as const;
 type Tip = (typeof TIPS)[number];
 
 /** Where each bubble's point sits: over the day, the microphone and the Clients tab. */
-const POINTS: Record<Tip, ViewStyle> = { tipAgenda: { left: '48%' }, tipVoice: { right: 93 }, tipClients: { left: '26.5%' } };
+const POINTS: Record<Tip, ViewStyle> = {
+  tipAgenda: { left: '48%' },
+  tipVoice: { right: 93 },
+  tipClients: { left: '26.5%' },
+};
 
 function Bubble({ tip, onNext, onSkip }: { tip: Tip; onNext: Action; onSkip: Action }): ReactNode {
   const t = useText(agendaText);
@@ -28,7 +32,10 @@ function Bubble({ tip, onNext, onSkip }: { tip: Tip; onNext: Action; onSkip: Act
     </Touchable>
   );
   return (
-    <View role="note" style={[styles.bubble, tip === 'tipVoice' && styles.overButtons, { backgroundColor: ink }]}>
+    <View
+      role="note"
+      style={[styles.bubble, tip === 'tipVoice' && styles.overButtons, { backgroundColor: ink }]}
+    >
       <View style={[styles.point, POINTS[tip], { backgroundColor: ink }]} />
       <Text tone="ground" style={styles.text}>
         {t(tip)}
@@ -49,13 +56,33 @@ export function useGuide(): (tip: Tip) => ReactNode {
   const write = useWrite();
   const { guideDone } = useShop().settings;
   const [step, setStep] = useState(0);
-  return (tip) => !guideDone && TIPS[step] === tip && <Bubble tip={tip} onNext={() => setStep(step + 1)} onSkip={() => write(updateSettings, { guideDone: true })} />;
+  return (tip) =>
+    !guideDone &&
+    TIPS[step] === tip && (
+      <Bubble
+        tip={tip}
+        onNext={() => setStep(step + 1)}
+        onSkip={() => write(updateSettings, { guideDone: true })}
+      />
+    );
 }
 
 const styles = StyleSheet.create({
-  bubble: { marginHorizontal: space.md, marginVertical: space.sm, paddingLeft: space.lg, paddingTop: space.md, borderRadius: radius.control },
+  bubble: {
+    marginHorizontal: space.md,
+    marginVertical: space.sm,
+    paddingLeft: space.lg,
+    paddingTop: space.md,
+    borderRadius: radius.control,
+  },
   overButtons: { position: 'absolute', left: 0, right: 0, bottom: 72 },
-  point: { position: 'absolute', bottom: -5, width: 14, height: 14, transform: [{ rotate: '45deg' }] },
+  point: {
+    position: 'absolute',
+    bottom: -5,
+    width: 14,
+    height: 14,
+    transform: [{ rotate: '45deg' }],
+  },
   text: { paddingRight: space.lg },
   link: { justifyContent: 'center', paddingHorizontal: space.lg },
 });

@@ -36,8 +36,20 @@ export function LateSheet({ onClose, ...page }: DayProps & { onClose: () => void
       </Column>
       {DELAYS_MIN.map((minutes) => {
         const moves = delays(own, now, minutes);
-        const detail = moves.map(({ booking, by }) => `${naming.client(booking.client)} ${format.time(booking.start + by)}`).join(', ');
-        return <Row key={minutes} title={format.duration(minutes)} detail={detail || t('nobodyWaits')} onPress={moves.length > 0 ? () => push(moves) : undefined} />;
+        const detail = moves
+          .map(
+            ({ booking, by }) =>
+              `${naming.client(booking.client)} ${format.time(booking.start + by)}`,
+          )
+          .join(', ');
+        return (
+          <Row
+            key={minutes}
+            title={format.duration(minutes)}
+            detail={detail || t('nobodyWaits')}
+            onPress={moves.length > 0 ? () => push(moves) : undefined}
+          />
+        );
       })}
     </Sheet>
   );

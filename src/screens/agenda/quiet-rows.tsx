@@ -19,10 +19,32 @@ import { useFormat, useShop } from '../shared/shop';
 import type { GapEntry } from './entries';
 import { ledger, TimeMargin } from './ledger';
 
-function QuietRow({ time, text, icon, shaded, onPress }: { time: string; text: string; icon: Glyph; shaded?: boolean; onPress: Action }): ReactNode {
+function QuietRow({
+  time,
+  text,
+  icon,
+  shaded,
+  onPress,
+}: {
+  time: string;
+  text: string;
+  icon: Glyph;
+  shaded?: boolean;
+  onPress: Action;
+}): ReactNode {
   const colors = useColors();
   return (
-    <Touchable aria-label={dotted(time, text)} onPress={onPress} style={[ledger.line, ledger.ruled, styles.quiet, { borderBottomColor: colors.rule }, shaded && { backgroundColor: colors.sunken }]}>
+    <Touchable
+      aria-label={dotted(time, text)}
+      onPress={onPress}
+      style={[
+        ledger.line,
+        ledger.ruled,
+        styles.quiet,
+        { borderBottomColor: colors.rule },
+        shaded && { backgroundColor: colors.sunken },
+      ]}
+    >
       <TimeMargin>
         <Text variant="label" tone="muted">
           {time}
@@ -40,16 +62,39 @@ export function GapRow({ gap: { start, end, owners, barberIds } }: { gap: GapEnt
   const t = useText(agendaText);
   const format = useFormat();
   const { isTeam, barberById } = useShop();
-  const text = dotted(t('free'), format.duration(end - start), isTeam && owners.map((id) => barberById(id)?.name).join(', '));
-  return <QuietRow time={format.time(start)} text={text} icon={Plus} onPress={() => openNewAppointment({ day: dayOf(start), time: timeOf(start), barberIds })} />;
+  const text = dotted(
+    t('free'),
+    format.duration(end - start),
+    isTeam && owners.map((id) => barberById(id)?.name).join(', '),
+  );
+  return (
+    <QuietRow
+      time={format.time(start)}
+      text={text}
+      icon={Plus}
+      onPress={() => openNewAppointment({ day: dayOf(start), time: timeOf(start), barberIds })}
+    />
+  );
 }
 
 export function TimeOffRow({ span, exception }: { span: Span; exception: Exception }): ReactNode {
   const t = useText(agendaText);
   const format = useFormat();
   const allDay = span.end - span.start === DAY;
-  const text = dotted(exception.note || t('timeOff'), allDay ? t('allDay') : format.span(span), useShop().barberById(exception.barberId ?? '')?.name);
-  return <QuietRow shaded time={allDay ? '' : format.time(span.start)} text={text} icon={Coffee} onPress={() => editException(exception)} />;
+  const text = dotted(
+    exception.note || t('timeOff'),
+    allDay ? t('allDay') : format.span(span),
+    useShop().barberById(exception.barberId ?? '')?.name,
+  );
+  return (
+    <QuietRow
+      shaded
+      time={allDay ? '' : format.time(span.start)}
+      text={text}
+      icon={Coffee}
+      onPress={() => editException(exception)}
+    />
+  );
 }
 
 export function NowLine({ now }: { now: WallTime }): ReactNode {
@@ -57,7 +102,12 @@ export function NowLine({ now }: { now: WallTime }): ReactNode {
   const { accent } = useColors();
   const time = useFormat().time(now);
   return (
-    <View accessible role="separator" aria-label={`${t('now')}: ${time}`} style={[ledger.line, styles.now]}>
+    <View
+      accessible
+      role="separator"
+      aria-label={`${t('now')}: ${time}`}
+      style={[ledger.line, styles.now]}
+    >
       <TimeMargin>
         <Text variant="small" tone="accent">
           {time}

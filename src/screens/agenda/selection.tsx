@@ -35,14 +35,20 @@ export function useSelection(page: string): Selection {
   const toggle = useCallback(
     (id: string) => {
       haptics.play('picked');
-      setSelected((ids) => new Set(ids.has(id) ? [...ids].filter((other) => other !== id) : [...ids, id]));
+      setSelected(
+        (ids) => new Set(ids.has(id) ? [...ids].filter((other) => other !== id) : [...ids, id]),
+      );
     },
     [haptics],
   );
   return { selected, toggle, select: (ids) => setSelected(new Set(ids)) };
 }
 
-export function SelectionBar({ selected, onSelect, ...page }: DayProps & { selected: ReadonlySet<string>; onSelect: Selection['select'] }): ReactNode {
+export function SelectionBar({
+  selected,
+  onSelect,
+  ...page
+}: DayProps & { selected: ReadonlySet<string>; onSelect: Selection['select'] }): ReactNode {
   const t = useText(agendaText);
   const format = useFormat();
   const naming = useNaming();
@@ -54,12 +60,25 @@ export function SelectionBar({ selected, onSelect, ...page }: DayProps & { selec
 
   async function reschedule(): Promise<void> {
     const [first, ...rest] = chosen;
-    if (first && (await ask<boolean>((answer) => <RescheduleSheet bookings={[first, ...rest]} onClose={answer} />))) stop();
+    if (
+      first &&
+      (await ask<boolean>((answer) => (
+        <RescheduleSheet bookings={[first, ...rest]} onClose={answer} />
+      )))
+    )
+      stop();
   }
 
   async function cancel(): Promise<void> {
-    const lines = chosen.map(({ start, client }) => dotted(format.time(start), naming.client(client)));
-    const sure = await confirm({ title: t('cancelThese', { count: chosen.length }), lines, yes: t('yesCancel'), no: t('keep') });
+    const lines = chosen.map(({ start, client }) =>
+      dotted(format.time(start), naming.client(client)),
+    );
+    const sure = await confirm({
+      title: t('cancelThese', { count: chosen.length }),
+      lines,
+      yes: t('yesCancel'),
+      no: t('keep'),
+    });
     if (sure && (await changes.mark(chosen, 'cancelled'))) stop();
   }
 
@@ -70,7 +89,16 @@ export function SelectionBar({ selected, onSelect, ...page }: DayProps & { selec
         <Text variant="strong" grow aria-live="polite">
           {t('selected', { count: chosen.length })}
         </Text>
-        <Button kind="quiet" label={t('selectAll')} onPress={() => onSelect([...selected, ...bookings.filter(({ status }) => status === 'booked').map(({ id }) => id)])} />
+        <Button
+          kind="quiet"
+          label={t('selectAll')}
+          onPress={() =>
+            onSelect([
+              ...selected,
+              ...bookings.filter(({ status }) => status === 'booked').map(({ id }) => id),
+            ])
+          }
+        />
       </Inline>
       <Inline>
         <Button grow label={t('cancel')} onPress={cancel} />

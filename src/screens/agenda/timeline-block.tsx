@@ -34,7 +34,16 @@ interface BlockProps extends Laned<Booking>, Dragging {
 const ROOMY = 70;
 
 /** Tap to open. Hold to lift, and it then snaps from slot to slot. */
-export function TimelineBlock({ item: booking, lane, lanes, window, color, sideways, onLift, onDrop }: BlockProps): ReactNode {
+export function TimelineBlock({
+  item: booking,
+  lane,
+  lanes,
+  window,
+  color,
+  sideways,
+  onLift,
+  onDrop,
+}: BlockProps): ReactNode {
   const colors = useColors();
   const format = useFormat();
   const naming = useNaming();
@@ -46,12 +55,24 @@ export function TimelineBlock({ item: booking, lane, lanes, window, color, sidew
   const roomy = sideways.step / lanes >= ROOMY;
   const [shown = booking] = clip([booking], window);
 
-  function landing({ translationX, translationY }: { translationX: number; translationY: number }): NonNullable<typeof held> {
+  function landing({
+    translationX,
+    translationY,
+  }: {
+    translationX: number;
+    translationY: number;
+  }): NonNullable<typeof held> {
     const dragged = translationY / POINTS_PER_MINUTE;
     return {
-      columns: Math.max(sideways.least, Math.min(sideways.most, Math.round(translationX / sideways.step))),
+      columns: Math.max(
+        sideways.least,
+        Math.min(sideways.most, Math.round(translationX / sideways.step)),
+      ),
       // An off-step booking that is only lifted, or carried straight across, keeps its time.
-      minutes: Math.abs(dragged) < snap / 2 ? 0 : Math.round((booking.start + dragged) / snap) * snap - booking.start,
+      minutes:
+        Math.abs(dragged) < snap / 2
+          ? 0
+          : Math.round((booking.start + dragged) / snap) * snap - booking.start,
     };
   }
 
@@ -79,24 +100,55 @@ export function TimelineBlock({ item: booking, lane, lanes, window, color, sidew
       else hold(null);
     });
 
-  const lifted = { zIndex: 1, boxShadow: FLOATING_SHADOW, transform: [{ translateX: columns * sideways.step }, { translateY: minutes * POINTS_PER_MINUTE }] };
+  const lifted = {
+    zIndex: 1,
+    boxShadow: FLOATING_SHADOW,
+    transform: [
+      { translateX: columns * sideways.step },
+      { translateY: minutes * POINTS_PER_MINUTE },
+    ],
+  };
   return (
     <GestureDetector gesture={drag} touchAction="pan-y">
-      <View collapsable={false} style={[frameOf(booking, window), styles.slot, { left: `${(100 * lane) / lanes}%`, width: `${100 / lanes}%` }, held && lifted]}>
-        <Touchable aria-label={useSpoken(booking)} onPress={() => wasDragged.current || openAppointment(booking.id)} style={[styles.block, { backgroundColor: colors.surface, borderLeftColor: color }]}>
+      <View
+        collapsable={false}
+        style={[
+          frameOf(booking, window),
+          styles.slot,
+          { left: `${(100 * lane) / lanes}%`, width: `${100 / lanes}%` },
+          held && lifted,
+        ]}
+      >
+        <Touchable
+          aria-label={useSpoken(booking)}
+          onPress={() => wasDragged.current || openAppointment(booking.id)}
+          style={[styles.block, { backgroundColor: colors.surface, borderLeftColor: color }]}
+        >
           {/* Only busy time is tinted, so processing time shows as a pale band. */}
           {clip(busySpans(booking), shown).map((busy) => (
-            <View key={busy.start} style={[frameOf(busy, shown), styles.tint, { backgroundColor: color }]} />
+            <View
+              key={busy.start}
+              style={[frameOf(busy, shown), styles.tint, { backgroundColor: color }]}
+            />
           ))}
           <Inline gap="none">
-            {roomy && booking.status !== 'booked' && <Icon glyph={STATUS_ICONS[booking.status]} size={12} />}
-            <Text variant="small" numberOfLines={1} ellipsizeMode="clip" maxFontSizeMultiplier={1.2}>
+            {roomy && booking.status !== 'booked' && (
+              <Icon glyph={STATUS_ICONS[booking.status]} size={12} />
+            )}
+            <Text
+              variant="small"
+              numberOfLines={1}
+              ellipsizeMode="clip"
+              maxFontSizeMultiplier={1.2}
+            >
               {held ? format.time(booking.start + minutes) : naming.client(booking.client)}
             </Text>
           </Inline>
           {roomy && shown.end - shown.start >= 25 && (
             <Text variant="fine" numberOfLines={1} maxFontSizeMultiplier={1.2}>
-              {held ? naming.client(booking.client) : dotted(format.clock(booking.start).digits, naming.services(booking.lines))}
+              {held
+                ? naming.client(booking.client)
+                : dotted(format.clock(booking.start).digits, naming.services(booking.lines))}
             </Text>
           )}
         </Touchable>
@@ -107,6 +159,14 @@ export function TimelineBlock({ item: booking, lane, lanes, window, color, sidew
 
 const styles = StyleSheet.create({
   slot: { padding: 1 },
-  block: { flex: 1, minHeight: 0, paddingLeft: 3, paddingTop: 2, borderLeftWidth: 3, borderRadius: radius.tag, overflow: 'hidden' },
+  block: {
+    flex: 1,
+    minHeight: 0,
+    paddingLeft: 3,
+    paddingTop: 2,
+    borderLeftWidth: 3,
+    borderRadius: radius.tag,
+    overflow: 'hidden',
+  },
   tint: { left: 0, right: 0, opacity: 0.2 },
 });

@@ -16,14 +16,25 @@ export interface Track {
   availability: Availability[];
 }
 
-export function tracksOf(agenda: Agenda, days: readonly Day[], barberIds: readonly string[]): Track[] {
-  const standing = [...agenda.overnight, ...agenda.bookings].filter(({ status }) => status !== 'cancelled');
+export function tracksOf(
+  agenda: Agenda,
+  days: readonly Day[],
+  barberIds: readonly string[],
+): Track[] {
+  const standing = [...agenda.overnight, ...agenda.bookings].filter(
+    ({ status }) => status !== 'cancelled',
+  );
   return days.flatMap((day) =>
     barberIds.map((barberId) => ({
       day,
       barberId,
-      bookings: standing.filter((booking) => booking.barberId === barberId && overlaps(booking, { start: at(day), end: at(day + 1) })),
-      availability: agenda.availability.filter((own) => own.day === day && own.barberId === barberId),
+      bookings: standing.filter(
+        (booking) =>
+          booking.barberId === barberId && overlaps(booking, { start: at(day), end: at(day + 1) }),
+      ),
+      availability: agenda.availability.filter(
+        (own) => own.day === day && own.barberId === barberId,
+      ),
     })),
   );
 }
@@ -33,7 +44,10 @@ const USUAL_DAY: Span = { start: 9 * 60, end: 18 * 60 };
 /** Whole hours of the day, as minutes since midnight, that hold every shift and booking with an hour to spare. */
 export function hoursShown(tracks: readonly Track[]): Span {
   const used = tracks.flatMap(({ day, bookings, availability }) =>
-    [...bookings, ...availability.flatMap(({ shifts }) => shifts)].map(({ start, end }) => ({ start: start - at(day), end: end - at(day) })),
+    [...bookings, ...availability.flatMap(({ shifts }) => shifts)].map(({ start, end }) => ({
+      start: start - at(day),
+      end: end - at(day),
+    })),
   );
   const spans = used.length > 0 ? used : [USUAL_DAY];
   return {
@@ -43,7 +57,14 @@ export function hoursShown(tracks: readonly Track[]): Span {
 }
 
 /** Where a span is drawn in a column that shows `window`. */
-export function frameOf(span: Span, window: Span): { position: 'absolute'; top: number; height: number } {
+export function frameOf(
+  span: Span,
+  window: Span,
+): { position: 'absolute'; top: number; height: number } {
   const [{ start, end } = window] = clip([span], window);
-  return { position: 'absolute', top: (start - window.start) * POINTS_PER_MINUTE, height: (end - start) * POINTS_PER_MINUTE };
+  return {
+    position: 'absolute',
+    top: (start - window.start) * POINTS_PER_MINUTE,
+    height: (end - start) * POINTS_PER_MINUTE,
+  };
 }

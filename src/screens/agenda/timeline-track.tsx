@@ -21,10 +21,16 @@ import { useUsableMin } from './use-day';
 /** A long gap is cut on the hour, so that a tap books near the finger. */
 function byTheHour({ start, end }: Span): Span[] {
   const next = Math.floor(start / 60 + 1) * 60;
-  return next >= end ? [{ start, end }] : [{ start, end: next }, ...byTheHour({ start: next, end })];
+  return next >= end
+    ? [{ start, end }]
+    : [{ start, end: next }, ...byTheHour({ start: next, end })];
 }
 
-export function TimelineTrack({ track, hours, ...dragging }: Dragging & { track: Track; hours: Span }): ReactNode {
+export function TimelineTrack({
+  track,
+  hours,
+  ...dragging
+}: Dragging & { track: Track; hours: Span }): ReactNode {
   const t = useText(agendaText);
   const now = useNow();
   const colors = useColors();
@@ -37,23 +43,52 @@ export function TimelineTrack({ track, hours, ...dragging }: Dragging & { track:
 
   return (
     <View style={[styles.track, { borderLeftColor: colors.rule, zIndex: Number(lifted) }]}>
-      {subtract([window], availability.flatMap(({ open }) => open)).map((closed) => (
-        <View key={closed.start} style={[frameOf(closed, window), styles.wide, styles.shade, { backgroundColor: colors.rule }]} />
+      {subtract(
+        [window],
+        availability.flatMap(({ open }) => open),
+      ).map((closed) => (
+        <View
+          key={closed.start}
+          style={[
+            frameOf(closed, window),
+            styles.wide,
+            styles.shade,
+            { backgroundColor: colors.rule },
+          ]}
+        />
       ))}
       {gaps.map((gap) => (
         <Touchable
           key={gap.end}
           aria-label={dotted(format.time(gap.start), t('free'), format.day(day), barber?.name)}
-          onPress={() => openNewAppointment({ day, time: timeOf(gap.start), barberIds: [barberId] })}
+          onPress={() =>
+            openNewAppointment({ day, time: timeOf(gap.start), barberIds: [barberId] })
+          }
           style={[frameOf(gap, window), styles.wide, styles.gap]}
         >
           <Icon glyph={Plus} tone="outline" size={14} />
         </Touchable>
       ))}
       {inLanes(bookings).map((laned) => (
-        <TimelineBlock key={`${laned.item.id} ${laned.item.start}`} {...laned} {...dragging} window={window} color={barber?.color ?? colors.outline} onLift={setLifted} />
+        <TimelineBlock
+          key={`${laned.item.id} ${laned.item.start}`}
+          {...laned}
+          {...dragging}
+          window={window}
+          color={barber?.color ?? colors.outline}
+          onLift={setLifted}
+        />
       ))}
-      {window.start <= now && now < window.end && <View style={[frameOf({ start: now, end: now + 1 }, window), styles.wide, styles.now, { backgroundColor: colors.accent }]} />}
+      {window.start <= now && now < window.end && (
+        <View
+          style={[
+            frameOf({ start: now, end: now + 1 }, window),
+            styles.wide,
+            styles.now,
+            { backgroundColor: colors.accent },
+          ]}
+        />
+      )}
     </View>
   );
 }

@@ -36,7 +36,11 @@ interface ToolbarProps extends DayProps {
   onView: (view: View) => void;
 }
 
-function FilterSheet({ barberId, onBarber, onClose }: Pick<ToolbarProps, 'barberId' | 'onBarber'> & { onClose: () => void }): ReactNode {
+function FilterSheet({
+  barberId,
+  onBarber,
+  onClose,
+}: Pick<ToolbarProps, 'barberId' | 'onBarber'> & { onClose: () => void }): ReactNode {
   const t = useText();
   const options = [{ id: null, name: t('allBarbers'), color: null }, ...useShop().activeBarbers];
   function pick(id: string | null): void {
@@ -46,7 +50,14 @@ function FilterSheet({ barberId, onBarber, onClose }: Pick<ToolbarProps, 'barber
   return (
     <Sheet title={t('barber')} onClose={onClose}>
       {options.map(({ id, name, color }) => (
-        <CheckRow key={id} radio title={name} leading={color && <Dot color={color} size={14} />} checked={id === barberId} onChange={() => pick(id)} />
+        <CheckRow
+          key={id}
+          radio
+          title={name}
+          leading={color && <Dot color={color} size={14} />}
+          checked={id === barberId}
+          onChange={() => pick(id)}
+        />
       ))}
     </Sheet>
   );
@@ -68,19 +79,65 @@ export function Toolbar({ day, barberId, onBarber, view, onView }: ToolbarProps)
       <Inline gap="none" style={{ paddingRight: space.xs, paddingBottom: space.xs }}>
         <Column grow>
           <ChipStrip>
-            {isTeam && <Chip label={filter} spoken={`${t('barber')}: ${filter}`} dot={barber?.color} icon={barber ? undefined : Users} onPress={() => openSheet(FilterSheet, { barberId, onBarber })} />}
-            {view !== 'list' && (barber || !isTeam) && <Chip role="checkbox" label={t('week')} selected={view === 'week'} onPress={() => onView(view === 'week' ? 'columns' : 'week')} />}
-            {ahead && day === dayOf(now) && <Chip icon={Hourglass} label={t('runningLate')} onPress={() => openSheet(LateSheet, { day, barberId })} />}
+            {isTeam && (
+              <Chip
+                label={filter}
+                spoken={`${t('barber')}: ${filter}`}
+                dot={barber?.color}
+                icon={barber ? undefined : Users}
+                onPress={() => openSheet(FilterSheet, { barberId, onBarber })}
+              />
+            )}
+            {view !== 'list' && (barber || !isTeam) && (
+              <Chip
+                role="checkbox"
+                label={t('week')}
+                selected={view === 'week'}
+                onPress={() => onView(view === 'week' ? 'columns' : 'week')}
+              />
+            )}
+            {ahead && day === dayOf(now) && (
+              <Chip
+                icon={Hourglass}
+                label={t('runningLate')}
+                onPress={() => openSheet(LateSheet, { day, barberId })}
+              />
+            )}
             {(unmarked || bookings.some(({ status }) => status === 'done')) && (
-              <Chip icon={CheckCheck} label={t(unmarked ? 'closeDay' : 'takings')} onPress={() => openSheet(CloseDaySheet, { day, barberId })} />
+              <Chip
+                icon={CheckCheck}
+                label={t(unmarked ? 'closeDay' : 'takings')}
+                onPress={() => openSheet(CloseDaySheet, { day, barberId })}
+              />
             )}
             <RemindChip day={day} />
             <WaitlistChip day={day} barberId={barberId} />
-            {isTeam && ahead && <Chip icon={ClipboardList} label={t('daySheet')} onPress={() => router.navigate({ pathname: '/day-sheet', params: { day: isoDay(day), barberId: barber?.id } })} />}
-            {day >= dayOf(now) && <Chip icon={Coffee} label={t('timeOff')} onPress={() => addException('off', day, barberId)} />}
+            {isTeam && ahead && (
+              <Chip
+                icon={ClipboardList}
+                label={t('daySheet')}
+                onPress={() =>
+                  router.navigate({
+                    pathname: '/day-sheet',
+                    params: { day: isoDay(day), barberId: barber?.id },
+                  })
+                }
+              />
+            )}
+            {day >= dayOf(now) && (
+              <Chip
+                icon={Coffee}
+                label={t('timeOff')}
+                onPress={() => addException('off', day, barberId)}
+              />
+            )}
           </ChipStrip>
         </Column>
-        <IconButton icon={view === 'list' ? Columns3 : List} label={t(view === 'list' ? 'showTimeline' : 'showList')} onPress={() => onView(view === 'list' ? 'columns' : 'list')} />
+        <IconButton
+          icon={view === 'list' ? Columns3 : List}
+          label={t(view === 'list' ? 'showTimeline' : 'showList')}
+          onPress={() => onView(view === 'list' ? 'columns' : 'list')}
+        />
       </Inline>
       <WaitlistNotice />
       <Rule />

@@ -11,7 +11,8 @@ export interface DayProps {
 }
 
 /** The header, the toolbar and the page all share this one read. */
-export const useDay = ({ day, barberId }: DayProps): Agenda | undefined => useRead(readAgenda, { from: day, to: day, barberId });
+export const useDay = ({ day, barberId }: DayProps): Agenda | undefined =>
+  useRead(readAgenda, { from: day, to: day, barberId });
 
 /** The shortest gap worth showing. */
 export function useUsableMin(): number {

@@ -15,7 +15,13 @@ import { ServiceRow } from '../shared/service-row';
 import { useFormat, useShop } from '../shared/shop';
 import { useDay } from './use-day';
 
-export function WalkInSheet({ barberId: filter, onClose }: { barberId: string | null; onClose: () => void }): ReactNode {
+export function WalkInSheet({
+  barberId: filter,
+  onClose,
+}: {
+  barberId: string | null;
+  onClose: () => void;
+}): ReactNode {
   const t = useText(agendaText);
   const now = useNow();
   const format = useFormat();
@@ -26,7 +32,8 @@ export function WalkInSheet({ barberId: filter, onClose }: { barberId: string | 
   const barberId = chosen ?? freeAt(availability, now)[0] ?? activeBarbers[0].id;
 
   async function seat(lines: Line[]): Promise<void> {
-    if (await bookOnce({ client: null, barberId, start: now, lines }, { name: t('walkIn') })) onClose();
+    if (await bookOnce({ client: null, barberId, start: now, lines }, { name: t('walkIn') }))
+      onClose();
   }
 
   return (
@@ -37,7 +44,11 @@ export function WalkInSheet({ barberId: filter, onClose }: { barberId: string | 
       {activeServices.map((service) => (
         <ServiceRow key={service.id} service={service} onPress={() => seat([lineOf(service)])} />
       ))}
-      <Row title={t('noService')} detail={format.duration(settings.slotStepMin)} onPress={() => seat([])} />
+      <Row
+        title={t('noService')}
+        detail={format.duration(settings.slotStepMin)}
+        onPress={() => seat([])}
+      />
     </Sheet>
   );
 }

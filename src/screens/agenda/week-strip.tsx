@@ -35,17 +35,29 @@ export function WeekStrip({ day: shown, barberId }: DayProps): ReactNode {
         return (
           <Touchable
             key={offset}
-            aria-label={dotted(format.day(day, 'long'), week && (closed ? t('closed') : t('percentFull', { percent })))}
+            aria-label={dotted(
+              format.day(day, 'long'),
+              week && (closed ? t('closed') : t('percentFull', { percent })),
+            )}
             onPress={() => setDay(day)}
             style={[styles.day, current && { backgroundColor: colors.ink }]}
           >
-            <Text variant="small" tone={tone === 'ink' ? 'muted' : tone} maxFontSizeMultiplier={1.3}>
+            <Text
+              variant="small"
+              tone={tone === 'ink' ? 'muted' : tone}
+              maxFontSizeMultiplier={1.3}
+            >
               {format.day(day, 'weekdayShort').replace('.', '')}
             </Text>
             <Text variant="strong" tone={tone} maxFontSizeMultiplier={1.3}>
               {partsOf(day).date}
             </Text>
-            <View style={[styles.gauge, !closed && { backgroundColor: current ? colors.outline : colors.rule }]}>
+            <View
+              style={[
+                styles.gauge,
+                !closed && { backgroundColor: current ? colors.outline : colors.rule },
+              ]}
+            >
               <View style={{ flex: 1, width: `${percent}%`, backgroundColor: colors[tone] }} />
             </View>
           </Touchable>
@@ -56,7 +68,18 @@ export function WeekStrip({ day: shown, barberId }: DayProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', paddingHorizontal: space.sm, paddingTop: space.sm, paddingBottom: space.xs },
-  day: { flex: 1, alignItems: 'center', paddingTop: 5, paddingBottom: space.sm, borderRadius: radius.control },
+  strip: {
+    flexDirection: 'row',
+    paddingHorizontal: space.sm,
+    paddingTop: space.sm,
+    paddingBottom: space.xs,
+  },
+  day: {
+    flex: 1,
+    alignItems: 'center',
+    paddingTop: 5,
+    paddingBottom: space.sm,
+    borderRadius: radius.control,
+  },
   gauge: { width: 26, height: 3, borderRadius: 2, overflow: 'hidden' },
 });

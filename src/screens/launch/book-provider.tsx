@@ -12,7 +12,13 @@ import { CrashBoundary } from './crash-boundary';
 
 // The book is local and announces its own changes, so nothing waits for a network or goes stale.
 // A read that fails reaches the recovery screen, since showing an empty day would be a lie.
-const READS = { networkMode: 'always', staleTime: Infinity, gcTime: 60_000, retry: false, throwOnError: true } as const;
+const READS = {
+  networkMode: 'always',
+  staleTime: Infinity,
+  gcTime: 60_000,
+  retry: false,
+  throwOnError: true,
+} as const;
 
 export function BookProvider({ book, children }: { book: Book; children: ReactNode }): ReactNode {
   const [queries] = useState(() => new QueryClient({ defaultOptions: { queries: READS } }));

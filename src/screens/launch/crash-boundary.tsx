@@ -9,6 +9,10 @@ export class CrashBoundary extends Component<{ children: ReactNode }, { crashed:
   }
 
   override render(): ReactNode {
-    return this.state.crashed ? <Recovery onRetry={() => this.setState({ crashed: false })} /> : this.props.children;
+    return this.state.crashed ? (
+      <Recovery onRetry={() => this.setState({ crashed: false })} />
+    ) : (
+      this.props.children
+    );
   }
 }

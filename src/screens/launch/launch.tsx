@@ -20,7 +20,11 @@ import { Recovery } from './recovery';
 function open(ports: Ports): Promise<Book> {
   const region = ports.system.region();
   const t = translator(commonText, region.language);
-  return openBook(ports, { region, shopName: t('defaultShopName'), barberName: t('defaultBarberName') });
+  return openBook(ports, {
+    region,
+    shopName: t('defaultShopName'),
+    barberName: t('defaultBarberName'),
+  });
 }
 
 /** Opens the book, then shows the app. */

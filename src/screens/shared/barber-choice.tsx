@@ -12,20 +12,30 @@ interface BarberChoiceProps<Value> {
   nobodyLabel?: null extends Value ? string : never;
 }
 
-const useChoosable = (value: string | null): Barber[] => useShop().barbers.filter(({ id, active }) => active || id === value);
+const useChoosable = (value: string | null): Barber[] =>
+  useShop().barbers.filter(({ id, active }) => active || id === value);
 
 /** A solo barber sees nothing. */
-export function BarberChips<Value extends string | null>({ nobodyLabel, ...choice }: BarberChoiceProps<Value>): ReactNode {
+export function BarberChips<Value extends string | null>({
+  nobodyLabel,
+  ...choice
+}: BarberChoiceProps<Value>): ReactNode {
   const t = useText();
   const barbers = useChoosable(choice.value);
   if (barbers.length < 2) return null;
-  const options: Option<string | null>[] = barbers.map(({ id, name, color }) => ({ value: id, label: name, dot: color }));
+  const options: Option<string | null>[] = barbers.map(({ id, name, color }) => ({
+    value: id,
+    label: name,
+    dot: color,
+  }));
   if (nobodyLabel !== undefined) options.unshift({ value: null, label: nobodyLabel });
   return <Choice {...choice} label={t('barber')} options={options as Option<Value>[]} />;
 }
 
 /** The same, as a titled section. */
-export function BarberChoice<Value extends string | null>(props: BarberChoiceProps<Value>): ReactNode {
+export function BarberChoice<Value extends string | null>(
+  props: BarberChoiceProps<Value>,
+): ReactNode {
   const t = useText();
   if (useChoosable(props.value).length < 2) return null;
   return (

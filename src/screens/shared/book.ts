@@ -27,8 +27,16 @@ interface ReadOptions {
 
 /** The answer of a module-level query, kept current. Undefined until it first arrives. */
 export function useRead<Output>(query: Operation<void, Output>): Output | undefined;
-export function useRead<Input, Output>(query: Operation<Input, Output>, input: NoInfer<Input>, options?: ReadOptions): Output | undefined;
-export function useRead<Input, Output>(query: Operation<Input, Output>, input?: Input, options: ReadOptions = {}): Output | undefined {
+export function useRead<Input, Output>(
+  query: Operation<Input, Output>,
+  input: NoInfer<Input>,
+  options?: ReadOptions,
+): Output | undefined;
+export function useRead<Input, Output>(
+  query: Operation<Input, Output>,
+  input?: Input,
+  options: ReadOptions = {},
+): Output | undefined {
   const book = useBook();
   return useQuery({
     queryKey: [options.follows ?? 'records', idOf(query), input],

@@ -19,9 +19,17 @@ import { useFormat, useShop } from './shop';
 import { useWrite } from './write';
 
 /** Where an appointment with those services would stand. */
-export function usePlacement(): (draft: Omit<Placement, 'end'> & Pick<Draft, 'lengthMin'>) => Placement {
+export function usePlacement(): (
+  draft: Omit<Placement, 'end'> & Pick<Draft, 'lengthMin'>,
+) => Placement {
   const { slotStepMin } = useShop().settings;
-  return ({ id, barberId, start, lines, lengthMin = slotStepMin }) => ({ id, barberId, start, lines, end: start + totalDuration(lines, lengthMin) });
+  return ({ id, barberId, start, lines, lengthMin = slotStepMin }) => ({
+    id,
+    barberId,
+    start,
+    lines,
+    end: start + totalDuration(lines, lengthMin),
+  });
 }
 
 interface BookOptions {
@@ -33,7 +41,10 @@ interface BookOptions {
 }
 
 /** Books after the clash check, once however often the screen asks. Resolves to true if saved. */
-export function useBookOnce(): (draft: Draft & { lines: Line[] }, options: BookOptions) => Promise<boolean> {
+export function useBookOnce(): (
+  draft: Draft & { lines: Line[] },
+  options: BookOptions,
+) => Promise<boolean> {
   const t = useText(bookingText);
   const write = useWrite();
   const track = useTrack();
@@ -48,13 +59,28 @@ export function useBookOnce(): (draft: Draft & { lines: Line[] }, options: BookO
     const repeated = repeat && repeatStarts(draft.start, repeat, today);
     // A repeat that cannot be is left for the command to refuse.
     const starts = typeof repeated === 'string' ? [] : (repeated ?? [draft.start]);
-    if (!(await checkClashes(starts.map((start) => place({ ...draft, id, start })), { instead }))) return false;
+    if (
+      !(await checkClashes(
+        starts.map((start) => place({ ...draft, id, start })),
+        { instead },
+      ))
+    )
+      return false;
 
     const day = dayOf(draft.start);
-    const time = day === today ? format.time(draft.start) : `${naming.date(day)}, ${format.time(draft.start)}`;
+    const time =
+      day === today ? format.time(draft.start) : `${naming.date(day)}, ${format.time(draft.start)}`;
     const saved = repeat
-      ? await write(bookSeries, { ...draft, id, repeat }, { done: t('bookedMany', { count: starts.length }) })
-      : await write(bookAppointment, { ...draft, id }, { done: t('bookedFor', { client: name, time }) });
+      ? await write(
+          bookSeries,
+          { ...draft, id, repeat },
+          { done: t('bookedMany', { count: starts.length }) },
+        )
+      : await write(
+          bookAppointment,
+          { ...draft, id },
+          { done: t('bookedFor', { client: name, time }) },
+        );
     if (saved) track({ name: 'appointment_created', count: starts.length });
     return saved !== null;
   };

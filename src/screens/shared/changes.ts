@@ -24,6 +24,8 @@ export interface Change extends Fields {
 interface Changes {
   /** Saves the changes after the clash check, and offers to tell clients who were moved. True if saved. */
   edit(changes: readonly Change[], reason?: 'moved' | 'late'): Promise<boolean>;
+  /** The same for one booking, first asking whether a repeat's following ones change too. */
+  editScoped(change: Change): Promise<boolean>;
   mark(bookings: readonly Booking[], status: Status, offer?: ToastAction): Promise<boolean>;
   /** The booking alone or, if it repeats and the owner says so, with the following ones. Empty if they back out. */
   scope(booking: Booking): Promise<Booking[]>;
@@ -40,33 +42,66 @@ export function useChanges(): Changes {
   const reportFailure = useReportFailure();
   const { slotStepMin } = useShop().settings;
 
-  function outcome({ booking, by = 0, barberId = booking.barberId, lines = booking.lines }: Change): Booking {
+  function outcome({
+    booking,
+    by = 0,
+    barberId = booking.barberId,
+    lines = booking.lines,
+  }: Change): Booking {
     const start = booking.start + by;
     const bareLength = booking.lines.length === 0 ? booking.end - booking.start : slotStepMin;
     return { ...booking, start, end: start + totalDuration(lines, bareLength), barberId, lines };
   }
 
-  return {
+  const self: Changes = {
+    editScoped: async (change) =>
+      self.edit((await self.scope(change.booking)).map((booking) => ({ ...change, booking }))),
+
     async edit(changes, reason = 'moved') {
       const risky = changes.filter(({ by, barberId, lines }) => by || barberId || lines);
-      if (changes.length === 0 || !(await checkClashes(risky.map(outcome), { hours: reason === 'moved' }))) return false;
+      if (
+        changes.length === 0 ||
+        !(await checkClashes(risky.map(outcome), { hours: reason === 'moved' }))
+      )
+        return false;
       const moved = changes.filter(({ by }) => by).map(outcome);
-      const edits = changes.map(({ booking, by = 0, ...fields }) => ({ id: booking.id, start: booking.start + by, ...fields }));
+      const edits = changes.map(({ booking, by = 0, ...fields }) => ({
+        id: booking.id,
+        start: booking.start + by,
+        ...fields,
+      }));
       const done = moved.length > 0 ? t('moved', { count: moved.length }) : t('saved');
-      return (await write(editAppointments, edits, { done, offer: tellClients(reason, moved) })) !== null;
+      return (
+        (await write(editAppointments, edits, { done, offer: tellClients(reason, moved) })) !== null
+      );
     },
 
     async mark(bookings, status, offer) {
       const [first] = bookings;
-      const marked = (was: Status): Booking[] => bookings.filter((booking) => booking.status === was).map((booking) => ({ ...booking, status }));
+      const marked = (was: Status): Booking[] =>
+        bookings
+          .filter((booking) => booking.status === was)
+          .map((booking) => ({ ...booking, status }));
       if (!first || !(await checkClashes(marked('cancelled')))) return false;
-      const done = bookings.length === 1 ? `${naming.client(first.client)}: ${t(status)}` : t('markedMany', { count: bookings.length, status: t(status) });
+      const done =
+        bookings.length === 1
+          ? `${naming.client(first.client)}: ${t(status)}`
+          : t('markedMany', { count: bookings.length, status: t(status) });
       const next = status === 'cancelled' ? tellClients('cancelled', marked('booked')) : offer;
-      return (await write(setStatus, { ids: bookings.map(({ id }) => id), status }, { done, offer: next })) !== null;
+      return (
+        (await write(
+          setStatus,
+          { ids: bookings.map(({ id }) => id), status },
+          { done, offer: next },
+        )) !== null
+      );
     },
 
     async scope(booking) {
-      const following = booking.seriesId === null ? [] : await book.read(followingInSeries, booking).catch(reportFailure);
+      const following =
+        booking.seriesId === null
+          ? []
+          : await book.read(followingInSeries, booking).catch(reportFailure);
       if (!following) return [];
       if (following.length === 0) return [booking];
       const answers = [
@@ -76,4 +111,5 @@ export function useChanges(): Changes {
       return (await choose({ title: t('itRepeats'), answers })) ?? [];
     },
   };
+  return self;
 }

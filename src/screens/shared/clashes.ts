@@ -16,7 +16,8 @@ export function useClashSentence(): (clash: Pick<Clash, 'taken'>) => string {
   const t = useText(pickerText);
   const naming = useNaming();
   const format = useFormat();
-  return ({ taken }) => t('taken', { client: naming.client(taken.client), span: format.span(taken) });
+  return ({ taken }) =>
+    t('taken', { client: naming.client(taken.client), span: format.span(taken) });
 }
 
 interface CheckOptions {
@@ -27,7 +28,10 @@ interface CheckOptions {
 }
 
 /** Lists any clashes and asks. Resolves to true when the change should be saved. */
-export function useClashCheck(): (placements: readonly Placement[], options?: CheckOptions) => Promise<boolean> {
+export function useClashCheck(): (
+  placements: readonly Placement[],
+  options?: CheckOptions,
+) => Promise<boolean> {
   const t = useText(pickerText);
   const book = useBook();
   const naming = useNaming();
@@ -38,15 +42,26 @@ export function useClashCheck(): (placements: readonly Placement[], options?: Ch
   return async (placements, { hours = true, instead } = {}) => {
     if (placements.length === 0) return true;
     const several = placements.length > 1;
-    const found = await Promise.all([book.read(findClashes, placements), book.read(outsideHours, several && hours ? placements : [])]).catch(reportFailure);
+    const found = await Promise.all([
+      book.read(findClashes, placements),
+      book.read(outsideHours, several && hours ? placements : []),
+    ]).catch(reportFailure);
     if (!found) return false;
     const [clashes, closed] = found;
     if (clashes.length + closed.length === 0) return true;
-    const which = ({ start }: Placement): string => (several ? `${naming.date(dayOf(start))}, ${format.time(start)}: ` : '');
+    const which = ({ start }: Placement): string =>
+      several ? `${naming.date(dayOf(start))}, ${format.time(start)}: ` : '';
     const answer = await choose({
       title: t(closed.length > 0 ? 'beforeSaving' : 'clashTitle'),
-      lines: [...clashes.map((clash) => which(clash.placement) + sentence(clash)), ...closed.map((placement) => which(placement) + t('outsideHours'))],
-      answers: [{ label: t('saveAnyway'), value: 'save' }, { label: t('change'), value: 'change' }, ...(instead ? [{ label: instead.label, value: 'instead' }] : [])],
+      lines: [
+        ...clashes.map((clash) => which(clash.placement) + sentence(clash)),
+        ...closed.map((placement) => which(placement) + t('outsideHours')),
+      ],
+      answers: [
+        { label: t('saveAnyway'), value: 'save' },
+        { label: t('change'), value: 'change' },
+        ...(instead ? [{ label: instead.label, value: 'instead' }] : []),
+      ],
     });
     if (answer === 'instead') await instead?.onPress();
     return answer === 'save';

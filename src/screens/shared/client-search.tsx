@@ -15,10 +15,23 @@ import { useRead } from './book';
 import { RatingTag } from './rating-tag';
 import { useShop } from './shop';
 
-export function ClientRow({ client, onPress }: { client: ClientSummary; onPress: () => unknown }): ReactNode {
+export function ClientRow({
+  client,
+  onPress,
+}: {
+  client: ClientSummary;
+  onPress: () => unknown;
+}): ReactNode {
   const { country } = useShop().settings;
   const phone = client.phone === null ? undefined : showPhone(client.phone, country);
-  return <Row title={client.name} detail={phone} trailing={<RatingTag rating={client.rating} />} onPress={onPress} />;
+  return (
+    <Row
+      title={client.name}
+      detail={phone}
+      trailing={<RatingTag rating={client.rating} />}
+      onPress={onPress}
+    />
+  );
 }
 
 interface Picking {
@@ -27,15 +40,30 @@ interface Picking {
   onCreate?: (name: string) => unknown;
 }
 
-export function ClientMatches({ text, limit, onPick, onCreate }: Picking & { text: string; limit: number }): ReactNode {
+export function ClientMatches({
+  text,
+  limit,
+  onPick,
+  onCreate,
+}: Picking & { text: string; limit: number }): ReactNode {
   const t = useText(pickerText);
   const matches = useRead(searchClients, { text, limit }, { keepPrevious: true });
   const name = text.trim();
   const create = name === '' ? undefined : onCreate;
   return (
     <>
-      {matches?.map((client) => <ClientRow key={client.id} client={client} onPress={() => onPick(client)} />)}
-      {create && <Row icon={UserPlus} tone="accent" title={t('addAsClient', { name })} trailing={null} onPress={() => create(name)} />}
+      {matches?.map((client) => (
+        <ClientRow key={client.id} client={client} onPress={() => onPick(client)} />
+      ))}
+      {create && (
+        <Row
+          icon={UserPlus}
+          tone="accent"
+          title={t('addAsClient', { name })}
+          trailing={null}
+          onPress={() => create(name)}
+        />
+      )}
       {!create && matches?.length === 0 && (
         <Section inset>
           <Text tone="muted">{t('nothingFound')}</Text>
@@ -45,13 +73,24 @@ export function ClientMatches({ text, limit, onPick, onCreate }: Picking & { tex
   );
 }
 
-export function ClientSheet({ title, initialText = '', onClose, ...picking }: Picking & { title: string; initialText?: string; onClose: () => void }): ReactNode {
+export function ClientSheet({
+  title,
+  initialText = '',
+  onClose,
+  ...picking
+}: Picking & { title: string; initialText?: string; onClose: () => void }): ReactNode {
   const t = useText(pickerText);
   const [text, setText] = useState(initialText);
   return (
     <Sheet title={title} onClose={onClose} tall>
       <Column inset>
-        <SearchField label={t('searchClients')} value={text} onChangeText={setText} autoCapitalize="words" autoFocus />
+        <SearchField
+          label={t('searchClients')}
+          value={text}
+          onChangeText={setText}
+          autoCapitalize="words"
+          autoFocus
+        />
       </Column>
       <ScrollView keyboardShouldPersistTaps="handled">
         <ClientMatches text={text} limit={20} {...picking} />

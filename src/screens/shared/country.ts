@@ -9,6 +9,8 @@ import { useShop } from './shop';
 import { useWrite } from './write';
 
 interface Country {
+  /** A saved number as it is dialled here, or empty for none. */
+  show(phone: string | null | undefined): string;
   /** Lets the owner pick the shop's country, and saves it. Null if they back out. */
   change(): Promise<string | null>;
   /** The country that numbers without + are read in. The first time, the owner is asked. Null if they back out. */
@@ -17,7 +19,10 @@ interface Country {
    * Reads a form's phone field, confirming the country if that matters, and saves with the result.
    * An empty field is null, and an untouched one keeps `saved`. Answers with the field's fault, if any.
    */
-  withPhone(typed: { text: string; saved?: string | null }, save: (phone: string | null) => Promise<unknown>): Promise<{ phone: 'badPhone' } | undefined>;
+  withPhone(
+    typed: { text: string; saved?: string | null },
+    save: (phone: string | null) => Promise<unknown>,
+  ): Promise<{ phone: 'badPhone' } | undefined>;
 }
 
 export function useCountry(): Country {
@@ -26,11 +31,16 @@ export function useCountry(): Country {
   const { country, countryConfirmed, language } = useShop().settings;
 
   async function save(code: string | null): Promise<string | null> {
-    return code !== null && (await write(updateSettings, { country: code, countryConfirmed: true })) ? code : null;
+    return code !== null && (await write(updateSettings, { country: code, countryConfirmed: true }))
+      ? code
+      : null;
   }
 
   async function change(): Promise<string | null> {
-    const options = phoneCountries().map((code) => ({ value: code, label: countryName(code, language) }));
+    const options = phoneCountries().map((code) => ({
+      value: code,
+      label: countryName(code, language),
+    }));
     return save(await pickFromList({ title: t('country'), options, value: country }));
   }
 
@@ -56,5 +66,5 @@ export function useCountry(): Country {
     return phone === null ? { phone: 'badPhone' } : void (await finish(phone));
   };
 
-  return { change, confirm, withPhone };
+  return { show: (phone) => (phone ? showPhone(phone, country) : ''), change, confirm, withPhone };
 }

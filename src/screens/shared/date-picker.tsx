@@ -22,7 +22,15 @@ import { useFormat, useShop } from './shop';
 // Always six, so that the arrows stay under the thumb from month to month.
 const WEEKS = [0, 1, 2, 3, 4, 5];
 
-function Calendar({ title, value, onAnswer }: { title: string; value: Day; onAnswer: (day: Day | null) => void }): ReactNode {
+function Calendar({
+  title,
+  value,
+  onAnswer,
+}: {
+  title: string;
+  value: Day;
+  onAnswer: (day: Day | null) => void;
+}): ReactNode {
   const t = useText(pickerText);
   const colors = useColors();
   const format = useFormat();
@@ -39,9 +47,17 @@ function Calendar({ title, value, onAnswer }: { title: string; value: Day; onAns
         key={day}
         aria-label={format.day(day, 'long')}
         onPress={() => onAnswer(day)}
-        style={[styles.cell, day === today && { backgroundColor: colors.accentSoft }, day === value && { backgroundColor: colors.ink }]}
+        style={[
+          styles.cell,
+          day === today && { backgroundColor: colors.accentSoft },
+          day === value && { backgroundColor: colors.ink },
+        ]}
       >
-        <Text variant={day < today ? 'body' : 'strong'} tone={day === value ? 'ground' : resting} maxFontSizeMultiplier={1.6}>
+        <Text
+          variant={day < today ? 'body' : 'strong'}
+          tone={day === value ? 'ground' : resting}
+          maxFontSizeMultiplier={1.6}
+        >
           {partsOf(day).date}
         </Text>
       </Touchable>
@@ -49,14 +65,26 @@ function Calendar({ title, value, onAnswer }: { title: string; value: Day; onAns
   }
 
   return (
-    <Sheet title={title} onClose={() => onAnswer(null)} footer={<Button label={t('today')} onPress={() => onAnswer(today)} />}>
+    <Sheet
+      title={title}
+      onClose={() => onAnswer(null)}
+      footer={<Button label={t('today')} onPress={() => onAnswer(today)} />}
+    >
       <Column style={styles.grid}>
         <Inline>
-          <IconButton icon={ChevronLeft} label={t('previousMonth')} onPress={() => setMonth(startOfMonth(month, -1))} />
+          <IconButton
+            icon={ChevronLeft}
+            label={t('previousMonth')}
+            onPress={() => setMonth(startOfMonth(month, -1))}
+          />
           <Text variant="strong" center grow aria-live="polite">
             {capitalised(format.day(month, 'monthYear'))}
           </Text>
-          <IconButton icon={ChevronRight} label={t('nextMonth')} onPress={() => setMonth(nextMonth)} />
+          <IconButton
+            icon={ChevronRight}
+            label={t('nextMonth')}
+            onPress={() => setMonth(nextMonth)}
+          />
         </Inline>
         <Inline gap="none" aria-hidden>
           {WEEKDAYS.map((offset) => (
@@ -79,7 +107,15 @@ export const pickDay = (title: string, value: Day): Promise<Day | null> =>
   ask<Day>((answer) => <Calendar title={title} value={value} onAnswer={answer} />);
 
 /** Shows a day, and opens the calendar to change it. */
-export function DateChip({ label, value, onChange }: { label: string; value: Day; onChange: (day: Day) => void }): ReactNode {
+export function DateChip({
+  label,
+  value,
+  onChange,
+}: {
+  label: string;
+  value: Day;
+  onChange: (day: Day) => void;
+}): ReactNode {
   const shown = useNaming().date(value);
   async function pick(): Promise<void> {
     const day = await pickDay(label, value);
@@ -90,5 +126,11 @@ export function DateChip({ label, value, onChange }: { label: string; value: Day
 
 const styles = StyleSheet.create({
   grid: { paddingHorizontal: space.xs },
-  cell: { flex: 1, minHeight: TARGET, alignItems: 'center', justifyContent: 'center', borderRadius: radius.control },
+  cell: {
+    flex: 1,
+    minHeight: TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.control,
+  },
 });

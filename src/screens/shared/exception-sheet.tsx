@@ -21,7 +21,13 @@ import { useWrite } from './write';
 
 type Unsaved = Omit<Exception, 'id'> & { id?: string };
 
-function ExceptionSheet({ exception: { id, ...initial }, onClose }: { exception: Unsaved; onClose: () => void }): ReactNode {
+function ExceptionSheet({
+  exception: { id, ...initial },
+  onClose,
+}: {
+  exception: Unsaved;
+  onClose: () => void;
+}): ReactNode {
   const t = useText(hoursText);
   const write = useWrite();
   const editor = useEditor({
@@ -35,8 +41,13 @@ function ExceptionSheet({ exception: { id, ...initial }, onClose }: { exception:
   // An end at midnight is shown as 24:00 of the day before.
   const lastDay = dayOf(end - 1);
   const endTime = end - at(lastDay);
-  const affected = (useRead(bookingsDuring, { start, end }, { enabled: kind === 'off' }) ?? []).filter(
-    (booking) => booking.status === 'booked' && booking.barberId === (barberId ?? booking.barberId) && overlaps(booking, { start, end }),
+  const affected = (
+    useRead(bookingsDuring, { start, end }, { enabled: kind === 'off' }) ?? []
+  ).filter(
+    (booking) =>
+      booking.status === 'booked' &&
+      booking.barberId === (barberId ?? booking.barberId) &&
+      overlaps(booking, { start, end }),
   );
 
   async function remove(own: string): Promise<void> {
@@ -44,31 +55,74 @@ function ExceptionSheet({ exception: { id, ...initial }, onClose }: { exception:
   }
 
   return (
-    <FormSheet title={t(kind === 'off' ? 'timeOff' : 'extraOpening')} editor={editor} onClose={onClose} extra={id !== undefined && <Button label={t('remove')} onPress={() => remove(id)} />}>
-      <BarberChips nobodyLabel={t('wholeShop')} value={barberId} onChange={(chosen) => editor.set({ barberId: chosen })} />
+    <FormSheet
+      title={t(kind === 'off' ? 'timeOff' : 'extraOpening')}
+      editor={editor}
+      onClose={onClose}
+      extra={id !== undefined && <Button label={t('remove')} onPress={() => remove(id)} />}
+    >
+      <BarberChips
+        nobodyLabel={t('wholeShop')}
+        value={barberId}
+        onChange={(chosen) => editor.set({ barberId: chosen })}
+      />
       <Labelled label={t('from')}>
         <ChipWrap>
-          <DateChip label={t('firstDay')} value={dayOf(start)} onChange={(day) => editor.set({ start: at(day, timeOf(start)), end: at(lastDay === dayOf(start) ? day : Math.max(day, lastDay), endTime) })} />
-          <TimeChip label={t('from')} value={timeOf(start)} onChange={(time) => editor.set({ start: at(dayOf(start), time) })} />
+          <DateChip
+            label={t('firstDay')}
+            value={dayOf(start)}
+            onChange={(day) =>
+              editor.set({
+                start: at(day, timeOf(start)),
+                end: at(lastDay === dayOf(start) ? day : Math.max(day, lastDay), endTime),
+              })
+            }
+          />
+          <TimeChip
+            label={t('from')}
+            value={timeOf(start)}
+            onChange={(time) => editor.set({ start: at(dayOf(start), time) })}
+          />
         </ChipWrap>
       </Labelled>
       <Labelled label={t('until')}>
         <ChipWrap>
-          {kind === 'off' && <DateChip label={t('lastDay')} value={lastDay} onChange={(day) => editor.set({ end: at(day, endTime) })} />}
-          <TimeChip label={t('until')} isEnd value={endTime} onChange={(time) => editor.set({ end: at(lastDay, time) })} />
+          {kind === 'off' && (
+            <DateChip
+              label={t('lastDay')}
+              value={lastDay}
+              onChange={(day) => editor.set({ end: at(day, endTime) })}
+            />
+          )}
+          <TimeChip
+            label={t('until')}
+            isEnd
+            value={endTime}
+            onChange={(time) => editor.set({ end: at(lastDay, time) })}
+          />
         </ChipWrap>
       </Labelled>
       <FieldError>{editor.error('form')}</FieldError>
       <Field label={t('reason')} {...editor.field('note')} />
-      {affected.length > 0 && <Notice warning text={t('stillBooked', { count: affected.length })} />}
+      {affected.length > 0 && (
+        <Notice warning text={t('stillBooked', { count: affected.length })} />
+      )}
     </FormSheet>
   );
 }
 
-export const editException = (exception: Unsaved): Promise<unknown> => openSheet(ExceptionSheet, { exception });
+export const editException = (exception: Unsaved): Promise<unknown> =>
+  openSheet(ExceptionSheet, { exception });
 
 /** Time off starts as the whole day, and an opening as a morning. */
-export function addException(kind: Exception['kind'], day: Day, barberId: string | null = null): Promise<unknown> {
-  const span = kind === 'off' ? { start: at(day), end: at(day + 1) } : { start: at(day, 9 * 60), end: at(day, 14 * 60) };
+export function addException(
+  kind: Exception['kind'],
+  day: Day,
+  barberId: string | null = null,
+): Promise<unknown> {
+  const span =
+    kind === 'off'
+      ? { start: at(day), end: at(day + 1) }
+      : { start: at(day, 9 * 60), end: at(day, 14 * 60) };
   return editException({ kind, barberId, note: '', ...span });
 }

@@ -12,7 +12,9 @@ import { useConfirmDiscard } from './unsaved';
 
 export type Faults<Values> = Partial<Record<keyof Values | 'form', RefusalCode>>;
 
-type TextKey<Values> = { [Key in keyof Values]: Values[Key] extends string ? Key : never }[keyof Values];
+type TextKey<Values> = {
+  [Key in keyof Values]: Values[Key] extends string ? Key : never;
+}[keyof Values];
 
 export interface Editor<Values> {
   values: Values;
@@ -21,7 +23,11 @@ export interface Editor<Values> {
   /** Shown from the first attempt to save. `form` is a fault of no single field. */
   error(key: keyof Faults<Values>): string | undefined;
   /** Props for the `Field` of a text value. */
-  field(key: TextKey<Values>): { value: string; onChangeText: (text: string) => void; error: string | undefined };
+  field(key: TextKey<Values>): {
+    value: string;
+    onChangeText: (text: string) => void;
+    error: string | undefined;
+  };
   submit(): Promise<void>;
 }
 
@@ -36,7 +42,12 @@ interface EditorOptions<Values, Output> {
 }
 
 /** A form whose rules come from the domain's schemas and whose faults are translated. */
-export function useEditor<Values extends object, Output>({ initial, schema, read = (values) => values, onSave }: EditorOptions<Values, Output>): Editor<Values> {
+export function useEditor<Values extends object, Output>({
+  initial,
+  schema,
+  read = (values) => values,
+  onSave,
+}: EditorOptions<Values, Output>): Editor<Values> {
   const t = useText(refusalText);
   const [defaultValues] = useState(initial as Record<string, unknown>);
   const [late, setLate] = useState<Faults<Values>>({});
@@ -44,10 +55,13 @@ export function useEditor<Values extends object, Output>({ initial, schema, read
     defaultValues,
     canSubmitWhenInvalid: true,
     validators: { onChange: ({ value }) => faultsIn(schema, read(value as Values)) },
-    onSubmit: async ({ value }) => setLate((await onSave(valid(schema, read(value as Values)), value as Values)) ?? {}),
+    onSubmit: async ({ value }) =>
+      setLate((await onSave(valid(schema, read(value as Values)), value as Values)) ?? {}),
   });
   const values = useStore(form.store, (state) => state.values) as Values;
-  const faults = useStore(form.store, (state) => (state.submissionAttempts > 0 ? state.errorMap.onChange : undefined)) as Faults<Values> | undefined;
+  const faults = useStore(form.store, (state) =>
+    state.submissionAttempts > 0 ? state.errorMap.onChange : undefined,
+  ) as Faults<Values> | undefined;
 
   const set: Editor<Values>['set'] = (changes) => {
     setLate({});
@@ -63,7 +77,11 @@ export function useEditor<Values extends object, Output>({ initial, schema, read
     changed: JSON.stringify(values) !== JSON.stringify(defaultValues),
     set,
     error,
-    field: (key) => ({ value: values[key] as string, onChangeText: (text) => set({ [key]: text } as Partial<Values>), error: error(key) }),
+    field: (key) => ({
+      value: values[key] as string,
+      onChangeText: (text) => set({ [key]: text } as Partial<Values>),
+      error: error(key),
+    }),
     submit: () => form.handleSubmit(),
   };
 }

@@ -6,7 +6,10 @@ export function useSendReminder(): (booking: Booking) => Promise<void> {
 }
 
 /** The offer to tell those clients, if any can be told. The bookings are as they will stand after the change. */
-export function useTellClients(): (kind: 'moved' | 'cancelled' | 'late', bookings: readonly Booking[]) => ToastAction | undefined {
+export function useTellClients(): (
+  kind: 'moved' | 'cancelled' | 'late',
+  bookings: readonly Booking[],
+) => ToastAction | undefined {
   return () => undefined;
 }
 

@@ -25,7 +25,10 @@ export function useNaming(): Naming {
   const format = useFormat();
   const today = useToday();
   return useMemo(() => {
-    const date: Naming['date'] = (day) => capitalised(format.day(day, partsOf(day).year === partsOf(today).year ? 'short' : 'withYear'));
+    const date: Naming['date'] = (day) =>
+      capitalised(
+        format.day(day, partsOf(day).year === partsOf(today).year ? 'short' : 'withYear'),
+      );
     const nearDay: Naming['nearDay'] = (day) => {
       const key = NEAR_DAYS[day - today + 1];
       return key && t(key);
@@ -41,4 +44,5 @@ export function useNaming(): Naming {
 }
 
 /** Joins the parts that are there with middle dots. */
-export const dotted = (...parts: (string | false | null | undefined)[]): string => parts.filter(Boolean).join(' · ');
+export const dotted = (...parts: (string | false | null | undefined)[]): string =>
+  parts.filter(Boolean).join(' · ');

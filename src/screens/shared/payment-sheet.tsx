@@ -19,12 +19,25 @@ import { useWrite } from './write';
 export const METHOD_ICONS = { cash: Banknote, card: CreditCard, transfer: ArrowLeftRight };
 
 /** Tapping the chosen method again clears it. */
-export function MethodChips({ value, onChange }: { value: PaymentMethod | null; onChange: (method: PaymentMethod | null) => unknown }): ReactNode {
+export function MethodChips({
+  value,
+  onChange,
+}: {
+  value: PaymentMethod | null;
+  onChange: (method: PaymentMethod | null) => unknown;
+}): ReactNode {
   const t = useText();
   return (
     <ChipWrap>
       {PAYMENT_METHODS.map((method) => (
-        <Chip key={method} role="checkbox" icon={METHOD_ICONS[method]} label={t(method)} selected={method === value} onPress={() => onChange(method === value ? null : method)} />
+        <Chip
+          key={method}
+          role="checkbox"
+          icon={METHOD_ICONS[method]}
+          label={t(method)}
+          selected={method === value}
+          onPress={() => onChange(method === value ? null : method)}
+        />
       ))}
     </ChipWrap>
   );
@@ -35,19 +48,31 @@ function PaymentSheet({ booking, onClose }: { booking: Booking; onClose: () => v
   const format = useFormat();
   const write = useWrite();
   const editor = useEditor({
-    initial: { paymentMethod: booking.paymentMethod, tip: booking.tip === 0 ? '' : format.amount(booking.tip) },
+    initial: {
+      paymentMethod: booking.paymentMethod,
+      tip: booking.tip === 0 ? '' : format.amount(booking.tip),
+    },
     schema: paymentSchema,
     read: (values) => ({ ...values, tip: parseMoney(values.tip.trim() || '0') }),
     async onSave(payment) {
-      if (await write(recordPayment, { id: booking.id, ...payment }, { done: t('saved') })) onClose();
+      if (await write(recordPayment, { id: booking.id, ...payment }, { done: t('saved') }))
+        onClose();
     },
   });
   return (
-    <FormSheet title={dotted(t('payment'), format.money(booking.totalPrice))} editor={editor} onClose={onClose}>
-      <MethodChips value={editor.values.paymentMethod} onChange={(paymentMethod) => editor.set({ paymentMethod })} />
+    <FormSheet
+      title={dotted(t('payment'), format.money(booking.totalPrice))}
+      editor={editor}
+      onClose={onClose}
+    >
+      <MethodChips
+        value={editor.values.paymentMethod}
+        onChange={(paymentMethod) => editor.set({ paymentMethod })}
+      />
       <Field label={t('tip')} hint={t('tipsApart')} inputMode="decimal" {...editor.field('tip')} />
     </FormSheet>
   );
 }
 
-export const openPayment = (booking: Booking): Promise<unknown> => openSheet(PaymentSheet, { booking });
+export const openPayment = (booking: Booking): Promise<unknown> =>
+  openSheet(PaymentSheet, { booking });

@@ -40,8 +40,15 @@ export function RescheduleSheet({ bookings, onClose }: RescheduleProps): ReactNo
   }
 
   return (
-    <Sheet title={t('reschedule')} onClose={() => onClose(false)} footer={<Button kind="primary" label={t('move')} disabled={by === 0} onPress={move} />}>
-      <When placement={{ ...first, start, end: first.end + by }} onChange={(change) => setBy(startAfter(start, change) - first.start)} />
+    <Sheet
+      title={t('reschedule')}
+      onClose={() => onClose(false)}
+      footer={<Button kind="primary" label={t('move')} disabled={by === 0} onPress={move} />}
+    >
+      <When
+        placement={{ ...first, start, end: first.end + by }}
+        onChange={(change) => setBy(startAfter(start, change) - first.start)}
+      />
       <Section title={t('shiftBy')}>
         <ChipStrip>
           {steps.map(({ minutes, label }) => (

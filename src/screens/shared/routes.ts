@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import * as v from 'valibot';
 import { isoDay, isoTime, type Day, type TimeOfDay } from '../../domain/time';
 
 export interface Prefill {
@@ -13,8 +14,21 @@ export interface Prefill {
   serviceIds?: readonly string[];
 }
 
-export function openNewAppointment({ day, time, barberIds, serviceIds, ...names }: Prefill = {}): void {
-  const params: Record<keyof Prefill, string | undefined> = {
+export type PrefillParams = Partial<Record<keyof Prefill, string>>;
+
+// A link from outside the app can put anything in a parameter.
+const idList = v.fallback(v.pipe(v.string(), v.parseJson(), v.array(v.string())), []);
+
+export const idsIn = (param: string | undefined): string[] => v.parse(idList, param);
+
+export function openNewAppointment({
+  day,
+  time,
+  barberIds,
+  serviceIds,
+  ...names
+}: Prefill = {}): void {
+  const params: PrefillParams = {
     clientId: names.clientId,
     newClientName: names.newClientName,
     day: day === undefined ? undefined : isoDay(day),
@@ -25,6 +39,8 @@ export function openNewAppointment({ day, time, barberIds, serviceIds, ...names 
   router.navigate({ pathname: '/appointment/new', params });
 }
 
-export const openAppointment = (id: string): void => router.navigate({ pathname: '/appointment/[id]', params: { id } });
+export const openAppointment = (id: string): void =>
+  router.navigate({ pathname: '/appointment/[id]', params: { id } });
 
-export const openClient = (id: string): void => router.navigate({ pathname: '/client/[id]', params: { id } });
+export const openClient = (id: string): void =>
+  router.navigate({ pathname: '/client/[id]', params: { id } });

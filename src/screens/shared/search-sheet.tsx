@@ -15,14 +15,22 @@ interface LongList {
   value: string;
 }
 
-function SearchSheet({ title, options, value, onAnswer }: LongList & { onAnswer: (value: string | null) => void }): ReactNode {
+function SearchSheet({
+  title,
+  options,
+  value,
+  onAnswer,
+}: LongList & { onAnswer: (value: string | null) => void }): ReactNode {
   const t = useText(pickerText);
   const [text, setText] = useState('');
   const sorted = useMemo(
     () =>
       options
         .map((option) => ({ ...option, folded: fold(`${option.label} ${option.detail ?? ''}`) }))
-        .sort((a, b) => Number(b.value === value) - Number(a.value === value) || (a.folded < b.folded ? -1 : 1)),
+        .sort(
+          (a, b) =>
+            Number(b.value === value) - Number(a.value === value) || (a.folded < b.folded ? -1 : 1),
+        ),
     [options, value],
   );
   const wanted = fold(text);
@@ -38,11 +46,20 @@ function SearchSheet({ title, options, value, onAnswer }: LongList & { onAnswer:
         recycleItems
         style={{ flex: 1 }}
         ListEmptyComponent={<Row title={t('nothingFound')} tone="muted" />}
-        renderItem={({ item }) => <CheckRow radio title={item.label} detail={item.detail} checked={item.value === value} onChange={() => onAnswer(item.value)} />}
+        renderItem={({ item }) => (
+          <CheckRow
+            radio
+            title={item.label}
+            detail={item.detail}
+            checked={item.value === value}
+            onChange={() => onAnswer(item.value)}
+          />
+        )}
       />
     </Sheet>
   );
 }
 
 /** One of many, in alphabetical order after the current one. */
-export const pickFromList = (list: LongList): Promise<string | null> => ask<string>((answer) => <SearchSheet {...list} onAnswer={answer} />);
+export const pickFromList = (list: LongList): Promise<string | null> =>
+  ask<string>((answer) => <SearchSheet {...list} onAnswer={answer} />);

@@ -18,15 +18,27 @@ export function ServiceChips({ selectedIds, onToggle, children }: ServiceChipsPr
   const t = useText(pickerText);
   const { activeServices } = useShop();
   const [showAll, setShowAll] = useState(false);
-  const shown = activeServices.filter(({ id }, index) => showAll || index < SHOWN_AT_FIRST || selectedIds.includes(id));
+  const shown = activeServices.filter(
+    ({ id }, index) => showAll || index < SHOWN_AT_FIRST || selectedIds.includes(id),
+  );
   const hidden = activeServices.length - shown.length;
   return (
     <ChipWrap>
       {shown.map((service) => {
         const selected = selectedIds.includes(service.id);
-        return <Chip key={service.id} role="checkbox" label={service.name} selected={selected} onPress={() => onToggle(service, !selected)} />;
+        return (
+          <Chip
+            key={service.id}
+            role="checkbox"
+            label={service.name}
+            selected={selected}
+            onPress={() => onToggle(service, !selected)}
+          />
+        );
       })}
-      {hidden > 0 && <Chip label={t('showMore', { number: hidden })} onPress={() => setShowAll(true)} />}
+      {hidden > 0 && (
+        <Chip label={t('showMore', { number: hidden })} onPress={() => setShowAll(true)} />
+      )}
       {children}
     </ChipWrap>
   );

@@ -8,7 +8,13 @@ import { dotted } from './naming';
 import { useFormat } from './shop';
 
 /** A service of the catalogue, or an appointment's line. */
-export function ServiceRow({ service, onPress }: { service: Omit<Line, 'serviceId'>; onPress: Action }): ReactNode {
+export function ServiceRow({
+  service,
+  onPress,
+}: {
+  service: Omit<Line, 'serviceId'>;
+  onPress: Action;
+}): ReactNode {
   const t = useText(pickerText);
   const { duration, money } = useFormat();
   const { name, price, durationMin, processingMin, cleanupMin } = service;

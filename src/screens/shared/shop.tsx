@@ -35,7 +35,10 @@ function viewOf(shop: Shop): ShopView {
 function Loaded({ shop, children }: { shop: Shop; children: ReactNode }): ReactNode {
   const { language, country, currency, hour12 } = shop.settings;
   const view = useMemo(() => viewOf(shop), [shop]);
-  const format = useMemo(() => createFormat({ language, country, currency, hour12 }), [language, country, currency, hour12]);
+  const format = useMemo(
+    () => createFormat({ language, country, currency, hour12 }),
+    [language, country, currency, hour12],
+  );
   return (
     <ShopContext value={view}>
       <FormatContext value={format}>

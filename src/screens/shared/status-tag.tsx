@@ -10,5 +10,7 @@ import { Tag } from '../../ui/marks';
 export const STATUS_ICONS = { booked: CalendarCheck, done: Check, cancelled: Ban, noshow: UserX };
 
 export function StatusTag({ status }: { status: Status }): ReactNode {
-  return <Tag label={useText()(status)} icon={STATUS_ICONS[status]} warning={status === 'noshow'} />;
+  return (
+    <Tag label={useText()(status)} icon={STATUS_ICONS[status]} warning={status === 'noshow'} />
+  );
 }

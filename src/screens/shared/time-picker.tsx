@@ -30,7 +30,12 @@ function Keys({ label, options, value, onChange }: ChoiceProps<number>): ReactNo
             onPress={() => onChange(key.value)}
             style={[styles.key, key.value === value && { backgroundColor: colors.ink }]}
           >
-            <Text variant="strong" tone={key.value === value ? 'ground' : 'ink'} center maxFontSizeMultiplier={1.4}>
+            <Text
+              variant="strong"
+              tone={key.value === value ? 'ground' : 'ink'}
+              center
+              maxFontSizeMultiplier={1.4}
+            >
               {key.label}
             </Text>
           </Touchable>
@@ -48,29 +53,51 @@ interface TimeProps {
 }
 
 /** Two taps: the hour, then the minutes. */
-function TimeSheet({ label, value, isEnd, onAnswer }: TimeProps & { onAnswer: (time: TimeOfDay | null) => void }): ReactNode {
+function TimeSheet({
+  label,
+  value,
+  isEnd,
+  onAnswer,
+}: TimeProps & { onAnswer: (time: TimeOfDay | null) => void }): ReactNode {
   const t = useText(pickerText);
   const format = useFormat();
   const [hour, setHour] = useState(Math.floor(value / 60) % 24);
   const timeAt = (minute: number): TimeOfDay => hour * 60 + minute || (isEnd ? DAY : 0);
   const shown = timeAt(value % 60);
-  const hours = HOURS.map((own) => ({ value: own, label: format.time(own * 60).replace(/:00 ?/, '') }));
+  const hours = HOURS.map((own) => ({
+    value: own,
+    label: format.time(own * 60).replace(/:00 ?/, ''),
+  }));
   const minutes = MINUTES.map((own) => ({ value: own, label: `:${twoDigits(own)}` }));
 
   return (
     <Sheet
       title={label}
       onClose={() => onAnswer(null)}
-      footer={<Button kind="primary" label={t('useTime', { time: format.time(shown) })} onPress={() => onAnswer(shown)} />}
+      footer={
+        <Button
+          kind="primary"
+          label={t('useTime', { time: format.time(shown) })}
+          onPress={() => onAnswer(shown)}
+        />
+      }
     >
       <Keys label={t('hour')} options={hours} value={hour} onChange={setHour} />
-      <Keys label={t('minute')} options={minutes} value={value % 60} onChange={(minute) => onAnswer(timeAt(minute))} />
+      <Keys
+        label={t('minute')}
+        options={minutes}
+        value={value % 60}
+        onChange={(minute) => onAnswer(timeAt(minute))}
+      />
     </Sheet>
   );
 }
 
 /** Shows a time of day, and opens the picker to change it. */
-export function TimeChip({ onChange, ...props }: TimeProps & { onChange: (time: TimeOfDay) => void }): ReactNode {
+export function TimeChip({
+  onChange,
+  ...props
+}: TimeProps & { onChange: (time: TimeOfDay) => void }): ReactNode {
   const shown = useFormat().time(props.value);
   async function pick(): Promise<void> {
     const time = await ask<TimeOfDay>((answer) => <TimeSheet {...props} onAnswer={answer} />);
@@ -81,5 +108,10 @@ export function TimeChip({ onChange, ...props }: TimeProps & { onChange: (time: 
 
 const styles = StyleSheet.create({
   keys: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: space.sm },
-  key: { width: '16.66%', alignItems: 'center', justifyContent: 'center', borderRadius: radius.control },
+  key: {
+    width: '16.66%',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.control,
+  },
 });

@@ -19,7 +19,10 @@ import { dotted } from './naming';
 import { useFormat } from './shop';
 import { TimeChip } from './time-picker';
 
-export function useFreeSlots(day: Day, { id, barberId, lines }: Pick<Placement, 'id' | 'barberId' | 'lines'>): Slot[] | undefined {
+export function useFreeSlots(
+  day: Day,
+  { id, barberId, lines }: Pick<Placement, 'id' | 'barberId' | 'lines'>,
+): Slot[] | undefined {
   const query: SlotQuery = { from: day, to: day, barberId, lines, ignoreId: id };
   return useRead(findFreeSlots, query, { follows: 'clock', keepPrevious: true });
 }
@@ -42,7 +45,9 @@ export function When({ placement, onChange, children }: WhenProps): ReactNode {
   const now = useNow();
   const { start, end, barberId } = placement;
   const slots = useFreeSlots(dayOf(start), placement);
-  const outside = useRead(outsideHours, [{ start, end, barberId, lines: [] }], { keepPrevious: true })?.length === 1;
+  const outside =
+    useRead(outsideHours, [{ start, end, barberId, lines: [] }], { keepPrevious: true })?.length ===
+    1;
   const caution = dotted(end <= now && t('inThePast'), outside && t('outsideHours'));
   // A mark on every chip would say nothing.
   const marking = slots?.some(({ snug }) => snug) && slots.some(({ snug }) => !snug);
@@ -52,7 +57,11 @@ export function When({ placement, onChange, children }: WhenProps): ReactNode {
       <Column inset gap="xs">
         <ChipWrap>
           <DateChip label={t('date')} value={dayOf(start)} onChange={(day) => onChange({ day })} />
-          <TimeChip label={t('time')} value={timeOf(start)} onChange={(time) => onChange({ time })} />
+          <TimeChip
+            label={t('time')}
+            value={timeOf(start)}
+            onChange={(time) => onChange({ time })}
+          />
           {children}
         </ChipWrap>
         {caution !== '' && <Notice text={caution} />}

@@ -51,7 +51,11 @@ export function useWrite(): Write {
       const { value, undo } = written;
       if (done !== undefined) {
         const actions = offer ? [offer] : [];
-        if (undo) actions.push({ label: t('undo'), onPress: () => undo().then(() => showToast({ text: t('undone') }), reportFailure) });
+        if (undo)
+          actions.push({
+            label: t('undo'),
+            onPress: () => undo().then(() => showToast({ text: t('undone') }), reportFailure),
+          });
         haptics.play('saved');
         showToast({ text: typeof done === 'string' ? done : done(value), actions });
       }

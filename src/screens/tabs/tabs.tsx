@@ -24,12 +24,28 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const t = useText();
   const colors = useColors();
   return (
-    <View role="tablist" style={[styles.bar, { backgroundColor: colors.surface, borderTopColor: colors.rule, paddingBottom: insets.bottom }]}>
+    <View
+      role="tablist"
+      style={[
+        styles.bar,
+        {
+          backgroundColor: colors.surface,
+          borderTopColor: colors.rule,
+          paddingBottom: insets.bottom,
+        },
+      ]}
+    >
       {TABS.map(({ route, label, icon }) => {
         const current = state.routes[state.index]?.name === route;
         const tone = current ? 'accent' : 'muted';
         return (
-          <Touchable key={route} role="tab" aria-selected={current} onPress={() => navigation.navigate(route)} style={styles.tab}>
+          <Touchable
+            key={route}
+            role="tab"
+            aria-selected={current}
+            onPress={() => navigation.navigate(route)}
+            style={styles.tab}
+          >
             {current && <View style={[styles.marker, { backgroundColor: colors.accent }]} />}
             <Icon glyph={icon} tone={tone} />
             <Text variant="small" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
@@ -55,5 +71,12 @@ export function TabsLayout(): ReactNode {
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderTopWidth: StyleSheet.hairlineWidth },
   tab: { flex: 1, minHeight: 56, alignItems: 'center', justifyContent: 'center', gap: 2 },
-  marker: { position: 'absolute', top: 0, width: 28, height: 3, borderBottomLeftRadius: 3, borderBottomRightRadius: 3 },
+  marker: {
+    position: 'absolute',
+    top: 0,
+    width: 28,
+    height: 3,
+    borderBottomLeftRadius: 3,
+    borderBottomRightRadius: 3,
+  },
 });

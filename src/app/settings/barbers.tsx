@@ -1,0 +1,1 @@
+export { BarbersScreen as default } from '../../screens/settings/barbers-screen';

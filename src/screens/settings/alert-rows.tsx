@@ -1,0 +1,2 @@
+export const AlertBanner = (): null => null;
+export const AlertRow = (): null => null;

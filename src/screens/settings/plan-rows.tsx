@@ -1,0 +1,2 @@
+export const PlanRow = (): null => null;
+export const AnalyticsRow = (): null => null;
