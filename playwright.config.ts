@@ -14,7 +14,7 @@ export default defineConfig({
     ...PHONE,
     baseURL: `http://localhost:${port}`,
     launchOptions,
-    actionTimeout: 30_000,
+    actionTimeout: 20_000,
     screenshot: 'only-on-failure',
   },
   webServer: {

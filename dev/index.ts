@@ -6,6 +6,8 @@ import { inBrowser, ports } from './ports';
 import { exposeToDrivers } from './drivers';
 
 if (inBrowser) {
+  // Expo can learn the bundle's address only while it first runs, and SQLite's worker asks later.
+  void import.meta.url;
   exposeToDrivers();
   keepHeldTouches();
 }

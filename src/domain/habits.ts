@@ -9,6 +9,8 @@ export interface Usual {
   time: TimeOfDay;
 }
 
+type Visit = Pick<Booking, 'barberId' | 'start' | 'lines'>;
+
 /** The item whose key occurs most. Ties go to the earliest in the list. */
 function commonest<Item>(
   items: readonly Item[],
@@ -20,15 +22,13 @@ function commonest<Item>(
 }
 
 /** From a handful of recent visits, newest first. */
-export function usualOf(
-  visits: readonly Pick<Booking, 'barberId' | 'start' | 'lines'>[],
-): Usual | null {
+export function usualOf(visits: readonly Visit[]): Usual | null {
   const [latest] = visits;
   if (!latest) return null;
   const orders = visits
     .map(({ lines }) => lines.map((line) => line.serviceId))
     .filter((ids) => ids.length > 0);
-  const typical = (keyOf: (visit: typeof latest) => string | number): typeof latest =>
+  const typical = (keyOf: (visit: Visit) => string | number): Visit =>
     commonest(visits, keyOf) ?? latest;
   return {
     serviceIds: commonest(orders, (ids) => [...ids].sort().join()) ?? [],

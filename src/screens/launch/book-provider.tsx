@@ -34,6 +34,7 @@ export function BookProvider({ book, children }: { book: Book; children: ReactNo
       }),
     [book, queries],
   );
+  useEffect(() => () => queueMicrotask(() => queries.clear()), [queries]);
 
   return (
     <BookContext value={book}>
