@@ -1,9 +1,11 @@
 import { create } from 'zustand';
 import { openBook } from '../src/book/open';
+import { saveBillingStatus } from '../src/book/plan';
 import type { Operation } from '../src/book/tx';
 import { opened, ports } from './ports';
-import { loadSample } from './sample/load';
+import { loadSample, replaceRows } from './sample/load';
 import { SIZES } from './sample/sizes';
+import { grantPaidTier, resetVendors } from './stand-ins/vendors';
 
 export const useRewriting = create(() => false);
 
@@ -25,6 +27,16 @@ export async function rewriteBook<Input>(
   await book.close();
 }
 
+/** The sample is far past the free limits, so it comes with the paid tier, already cached. */
 export async function loadSampleShop(size: keyof typeof SIZES = 'sample'): Promise<void> {
-  await rewriteBook(loadSample, SIZES[size]);
+  await rewriteBook(async (tx, shop) => {
+    await loadSample(tx, shop);
+    await saveBillingStatus(tx, { pro: true, trialEnds: null });
+  }, SIZES[size]);
+  await grantPaidTier();
+}
+
+export async function clearApp(): Promise<void> {
+  await rewriteBook(replaceRows, { device: [] });
+  await resetVendors();
 }

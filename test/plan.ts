@@ -1,7 +1,3 @@
-import { saveDeviceFact } from '../src/book/device-facts';
+import { saveBillingStatus } from '../src/book/plan';
 
-export const grantPro = (tx) =>
-  saveDeviceFact(tx, {
-    key: 'entitlement',
-    value: { pro: true, trialEnds: null, verifiedAt: tx.instant },
-  });
+export const grantPro = (tx) => saveBillingStatus(tx, { pro: true, trialEnds: null });

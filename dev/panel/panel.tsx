@@ -5,8 +5,7 @@ import { Button } from '../../src/ui/button';
 import { Section } from '../../src/ui/layout';
 import { Text } from '../../src/ui/text';
 import { inBrowser } from '../ports';
-import { loadSampleShop, rewriteBook } from '../rewrite-book';
-import { replaceRows } from '../sample/load';
+import { clearApp, loadSampleShop } from '../rewrite-book';
 import { AlertsPanel } from './alerts';
 import { ContactsPanel } from './contacts';
 import { OutsidePanel } from './outside';
@@ -28,10 +27,7 @@ export function Panel(): ReactNode {
           None of this is in the release. The first two buttons replace every record in the book.
         </Text>
         <Button label="Load a sample shop" onPress={() => loadSampleShop().then(restart)} />
-        <Button
-          label="Clear the app"
-          onPress={() => rewriteBook(replaceRows, { device: [] }).then(restart)}
-        />
+        <Button label="Clear the app" onPress={() => clearApp().then(restart)} />
       </Section>
       <VendorsPanel />
       {inBrowser && (

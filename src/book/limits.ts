@@ -1,4 +1,4 @@
-import { FREE_LIMITS, type Limited } from '../domain/plan';
+import { FREE_LIMITS, LIMITED, type Limited } from '../domain/plan';
 import { Refusal } from '../domain/refusal';
 import { hasPro } from './plan';
 import type { Tx } from './tx';
@@ -15,9 +15,7 @@ export const countLimited = (tx: Tx): Promise<Counts> =>
 /** Refuses only growth past a limit, so a book left over the limit by a lapsed plan stays editable. */
 export async function enforceLimits(tx: Tx, before: Counts): Promise<void> {
   const after = await countLimited(tx);
-  const over = (Object.keys(FREE_LIMITS) as Limited[]).find(
-    (kind) => after[kind] > Math.max(before[kind], FREE_LIMITS[kind]),
-  );
+  const over = LIMITED.find((kind) => after[kind] > Math.max(before[kind], FREE_LIMITS[kind]));
   if (over && !(await hasPro(tx))) throw new Refusal(`${over}Limit`);
 }
 

@@ -1,3 +1,0 @@
-import type { Vendors } from '../../src/ports/vendors';
-
-export const vendors: Vendors = {};
