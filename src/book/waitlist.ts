@@ -1,0 +1,120 @@
+import type { Availability } from '../domain/availability';
+import type { Gap } from '../domain/gaps';
+import { linesFor } from '../domain/lines';
+import type { ClientSummary } from '../domain/model';
+import { Refusal } from '../domain/refusal';
+import { valid, type ClientInput } from '../domain/schemas';
+import { merge, type Span } from '../domain/spans';
+import type { Day } from '../domain/time';
+import { daysLeft, openingsFor, wantSchema, type Want } from '../domain/waitlist';
+import { readAvailability } from './availability';
+import { addClient } from './clients';
+import { readDeviceFact, saveDeviceFact } from './device-facts';
+import { insert, LIST, update, type Stored } from './rows';
+import { readShop } from './shop';
+import type { Tx } from './tx';
+
+interface Wait extends Want {
+  id: string;
+  client: ClientSummary;
+}
+
+export interface Waiting extends Wait {
+  openings: Gap[];
+}
+
+/** Those still waiting, first come first. Someone whose barber has left now waits for any. */
+async function currentWaits(tx: Tx): Promise<Wait[]> {
+  const rows = await tx.all<Stored<Wait>>(
+    `SELECT w.id, serviceIds, days, partOfDay,
+       (SELECT id FROM barbers WHERE id = barberId AND active) AS barberId,
+       json_object('id', c.id, 'name', name, 'phone', phone, 'rating', rating,
+         'deleted', json('false')) AS client
+     FROM waitlist w CROSS JOIN clients c ON c.id = clientId
+     WHERE deleted = 0 ORDER BY w.createdAt, w.rowid`,
+  );
+  return rows
+    .map((row) => ({
+      ...row,
+      client: JSON.parse(row.client) as ClientSummary,
+      serviceIds: JSON.parse(row.serviceIds) as string[],
+      days: daysLeft({ ...row, days: JSON.parse(row.days) as Day[] }, tx.now),
+    }))
+    .filter(({ days }) => days.length > 0);
+}
+
+/** Reads each wanted day once, however many want it. */
+async function withOpenings<Own extends Want>(
+  tx: Tx,
+  wants: readonly Own[],
+): Promise<(Own & { openings: Gap[] })[]> {
+  if (wants.length === 0) return [];
+  const { settings, services } = await readShop(tx);
+  const runs = merge(
+    wants.flatMap(({ days }) => days.map((day) => ({ start: day, end: day + 1 }))),
+  );
+  const availability: Availability[] = [];
+  for (const { start, end } of runs)
+    availability.push(...(await readAvailability(tx, { from: start, to: end - 1 })));
+  return wants.map((want) => ({
+    ...want,
+    openings: openingsFor(availability, {
+      ...want,
+      lines: linesFor(want.serviceIds, services),
+      stepMin: settings.slotStepMin,
+      now: tx.now,
+    }),
+  }));
+}
+
+export const readWaitlist = async (tx: Tx): Promise<Waiting[]> =>
+  withOpenings(tx, await currentWaits(tx));
+
+export const findOpenings = async (tx: Tx, want: Want): Promise<Gap[]> =>
+  (await withOpenings(tx, [want])).flatMap(({ openings }) => openings);
+
+/** By entry, the openings that the owner already knows of. */
+type Seen = Record<string, Span[] | undefined>;
+
+const SEEN = 'waitlistSeen';
+
+export const readSeenOpenings = async (tx: Tx): Promise<Seen> =>
+  (await readDeviceFact<Seen>(tx, SEEN)) ?? {};
+
+/** A fact about this phone, so that closing the notice leaves a cancellation's Undo on offer. */
+export async function markOpeningsSeen(
+  tx: Tx,
+  entries: readonly Pick<Waiting, 'id' | 'openings'>[],
+): Promise<void> {
+  const seen = await readSeenOpenings(tx);
+  for (const { id, openings } of entries) seen[id] = merge(openings);
+  const kept = await tx.all<{ id: string }>('SELECT id FROM waitlist');
+  const value = Object.fromEntries(kept.map(({ id }) => [id, seen[id]]));
+  await saveDeviceFact(tx, { key: SEEN, value });
+}
+
+export interface WaitInput extends Want {
+  /** Set to change an entry, which keeps its place. */
+  id?: string;
+  /** A known client's id, or a client to create. */
+  client: string | ClientInput;
+}
+
+/** What is free already is no news later. Entries that have run out are cleared on the way. */
+export async function saveWait(tx: Tx, { id, client, ...input }: WaitInput): Promise<void> {
+  const want = valid(wantSchema, input);
+  if (daysLeft(want, tx.now).length === 0) throw new Refusal('badDate');
+  const entryId = id ?? tx.newId();
+  if (id === undefined) {
+    const clientId = typeof client === 'string' ? client : await addClient(tx, client);
+    await tx.one('SELECT 1 FROM clients WHERE id = ? AND deleted = 0', [clientId]);
+    await insert(tx, 'waitlist', [{ id: entryId, clientId, ...want, createdAt: tx.stamp }]);
+  } else await update(tx, 'waitlist', id, want);
+  const current = (await currentWaits(tx)).map((wait) => wait.id);
+  await tx.run(`DELETE FROM waitlist WHERE id NOT IN ${LIST}`, [JSON.stringify(current)]);
+  await markOpeningsSeen(tx, [{ id: entryId, openings: await findOpenings(tx, want) }]);
+}
+
+export async function removeWait(tx: Tx, id: string): Promise<void> {
+  await tx.run('DELETE FROM waitlist WHERE id = ?', [id]);
+}
