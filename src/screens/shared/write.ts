@@ -1,11 +1,13 @@
-import { router } from 'expo-router';
 import { useCallback } from 'react';
 import type { Operation } from '../../book/tx';
+import { LIMITED } from '../../domain/plan';
 import { Refusal } from '../../domain/refusal';
 import { refusalText } from '../../i18n/text/refusals';
 import { useText } from '../../i18n/use-text';
 import { showToast, type ToastAction } from '../../ui/toast';
+import { useTrack } from './analytics';
 import { useBook } from './book';
+import { openPlan } from './plan';
 import { usePorts } from './ports';
 
 interface WriteOptions<Output> {
@@ -26,15 +28,18 @@ export type Write = <Input, Output>(
 export function useReportFailure(): (error: unknown) => void {
   const t = useText(refusalText);
   const { haptics } = usePorts();
+  const track = useTrack();
   return useCallback(
     (error) => {
       const fault = /disk is full|SQLITE_FULL/.test(String(error)) ? 'diskFull' : 'notSaved';
       const code = error instanceof Refusal ? error.code : fault;
-      const upgrade = { label: t('upgrade'), onPress: () => router.push('/plan') };
+      const limit = LIMITED.find((kind) => code === `${kind}Limit`);
+      if (limit) track({ name: 'limit_hit', limit });
+      const actions = limit ? [{ label: t('upgrade'), onPress: openPlan }] : [];
       haptics.play('refused');
-      showToast({ text: t(code), failed: true, actions: code.endsWith('Limit') ? [upgrade] : [] });
+      showToast({ text: t(code), failed: true, actions });
     },
-    [t, haptics],
+    [t, haptics, track],
   );
 }
 
