@@ -1,0 +1,37 @@
+import { catalogue } from '../catalogue';
+
+export const sendText = catalogue('send', {
+  title: { en: 'Send messages', es: 'Enviar mensajes', pt: 'Enviar mensagens' },
+  position: {
+    en: '{{number}} of {{total}}',
+    es: '{{number}} de {{total}}',
+    pt: '{{number}} de {{total}}',
+  },
+  reminder: { en: 'Reminder', es: 'Recordatorio', pt: 'Lembrete' },
+  moved: { en: 'New time', es: 'Nueva hora', pt: 'Novo horário' },
+  late: { en: 'Running late', es: 'Retraso', pt: 'Atraso' },
+  cancelled: { en: 'Cancellation', es: 'Cancelación', pt: 'Cancelamento' },
+  template: { en: 'Template', es: 'Plantilla', pt: 'Modelo' },
+  noPhone: { en: 'No phone yet', es: 'Sin teléfono', pt: 'Sem telefone' },
+  next: { en: 'Up next', es: 'Después', pt: 'A seguir' },
+  more: { en: 'and {{number}} more', es: 'y {{number}} más', pt: 'e mais {{number}}' },
+  sendTo: { en: 'Send to {{name}}', es: 'Enviar a {{name}}', pt: 'Enviar para {{name}}' },
+  skip: { en: 'Skip', es: 'Omitir', pt: 'Pular' },
+  skipAll: { en: 'Skip all', es: 'Omitir todos', pt: 'Pular todas' },
+  skipped: {
+    en: ['Message skipped', '{{count}} messages skipped'],
+    es: ['Mensaje omitido', '{{count}} mensajes omitidos'],
+    pt: ['Mensagem pulada', '{{count}} mensagens puladas'],
+  },
+  finished: {
+    en: 'Nothing left to send',
+    es: 'No queda nada por enviar',
+    pt: 'Nada mais para enviar',
+  },
+  sentCount: {
+    en: ['You wrote to {{count}} client.', 'You wrote to {{count}} clients.'],
+    es: ['Has escrito a {{count}} cliente.', 'Has escrito a {{count}} clientes.'],
+    pt: ['Você escreveu para {{count}} cliente.', 'Você escreveu para {{count}} clientes.'],
+  },
+  finish: { en: 'Done', es: 'Listo', pt: 'Pronto' },
+});

@@ -1,0 +1,144 @@
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import Send from 'lucide-react-native/icons/send';
+import { useState, type ReactNode } from 'react';
+import { dropMessages, readOutbox } from '../../book/outbox';
+import type { Message } from '../../domain/outbox';
+import { dayOf } from '../../domain/time';
+import { messageText } from '../../i18n/text/messages';
+import { sendText } from '../../i18n/text/send';
+import { useText } from '../../i18n/use-text';
+import { Button } from '../../ui/button';
+import { Choice } from '../../ui/chip';
+import { Column, Inline, Section } from '../../ui/layout';
+import { Row } from '../../ui/row';
+import { goBack, Screen } from '../../ui/screen';
+import { Empty, Progress } from '../../ui/states';
+import { Text } from '../../ui/text';
+import { useBook, useRead } from '../shared/book';
+import { Bubble } from '../shared/bubble';
+import { useCountry } from '../shared/country';
+import { useSendMessage, useWordings, useWriteMessage } from '../shared/messaging';
+import { dotted, useNaming } from '../shared/naming';
+import { useFormat } from '../shared/shop';
+import { useReportFailure, useWrite } from '../shared/write';
+
+const MOST_LISTED = 12;
+
+function UpNext({ messages }: { messages: readonly Message[] }): ReactNode {
+  const t = useText(sendText);
+  const format = useFormat();
+  const naming = useNaming();
+  const unlisted = messages.length - MOST_LISTED;
+  return (
+    <Section title={t('next')}>
+      {messages.slice(0, MOST_LISTED).map(({ kind, booking: { id, client, start } }) => (
+        <Row
+          key={id}
+          title={client.name}
+          detail={dotted(t(kind), naming.day(dayOf(start)), !client.phone && t('noPhone'))}
+          value={format.time(start)}
+        />
+      ))}
+      {unlisted > 0 && <Row tone="muted" title={t('more', { number: unlisted })} />}
+    </Section>
+  );
+}
+
+export function SendScreen(): ReactNode {
+  const t = useText(sendText);
+  const standard = useText(messageText);
+  const book = useBook();
+  const write = useWrite();
+  const country = useCountry();
+  const fill = useWriteMessage();
+  const sendMessage = useSendMessage();
+  const reportFailure = useReportFailure();
+  const wordings = useWordings();
+  const queue = useRead(readOutbox, undefined, { follows: 'clock' });
+  const [wordingId, setWordingId] = useState<string | null>();
+  const [total, setTotal] = useState(0);
+  const [sent, setSent] = useState(0);
+
+  if (!queue || !wordings) return <Screen title={t('title')}>{null}</Screen>;
+  if (queue.length > total) setTotal(queue.length);
+  const [current, ...rest] = queue;
+  if (!current) {
+    return (
+      <Screen
+        title={t('title')}
+        footer={<Button kind="primary" label={t('finish')} onPress={goBack} />}
+      >
+        <Empty
+          icon={CheckCheck}
+          title={t('finished')}
+          detail={sent > 0 ? t('sentCount', { count: sent }) : undefined}
+        />
+      </Screen>
+    );
+  }
+
+  const { id, client } = current.booking;
+  const wording = wordings.all.find((one) => one.id === wordingId) ?? wordings.usual;
+  const bodyOf = ({ kind }: Message): string =>
+    kind === 'reminder' ? wording.body : standard(kind);
+
+  async function send(): Promise<void> {
+    // The screen can be a moment behind the book, as after a double tap.
+    const latest = await book.read(readOutbox).catch(reportFailure);
+    const message = latest?.find(({ booking }) => booking.id === id);
+    if (message && (await sendMessage(message, bodyOf(message)))) setSent((count) => count + 1);
+  }
+
+  function skip(messages: readonly Message[]): Promise<unknown> {
+    const ids = messages.map(({ booking }) => booking.id);
+    return write(dropMessages, ids, { done: t('skipped', { count: ids.length }) });
+  }
+
+  return (
+    <Screen
+      title={t('title')}
+      actions={
+        rest.length > 0 && <Button kind="quiet" label={t('skipAll')} onPress={() => skip(queue)} />
+      }
+      footer={
+        <Inline>
+          <Column>
+            <Button label={t('skip')} onPress={() => skip([current])} />
+          </Column>
+          <Button
+            grow
+            kind="primary"
+            icon={Send}
+            label={t('sendTo', { name: client.name.replace(/ .*/, '') })}
+            onPress={send}
+          />
+        </Inline>
+      }
+    >
+      <Column inset gap="lg">
+        {total > 1 && (
+          <Progress
+            label={t('position', { number: total - rest.length, total })}
+            fraction={1 - queue.length / total}
+          />
+        )}
+        <Column aria-live="polite">
+          <Text variant="title">{client.name}</Text>
+          <Text tone="muted">
+            {dotted(t(current.kind), country.show(client.phone) || t('noPhone'))}
+          </Text>
+        </Column>
+        <Bubble>{fill(bodyOf(current), current.booking)}</Bubble>
+        {current.kind === 'reminder' && wordings.all.length > 1 && (
+          <Choice
+            label={t('template')}
+            options={wordings.all.map((one) => ({ value: one.id, label: one.name }))}
+            value={wording.id}
+            onChange={setWordingId}
+          />
+        )}
+      </Column>
+      {rest.length > 0 && <UpNext messages={rest} />}
+    </Screen>
+  );
+}
