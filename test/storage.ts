@@ -1,15 +1,30 @@
-import { mkdtempSync } from 'node:fs';
+import { copyFileSync, mkdtempSync, readdirSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
+import { BOOK_FILE } from '../src/ports/storage';
 import { openSqlite } from './database';
 
 export const scratchFolder = () => mkdtempSync(join(tmpdir(), 'barber-'));
 
-/** A book in memory, or in `file` when it must outlive its connection. `db` is the latest connection. */
+/**
+ * A book in memory, or in `file` when it must outlive its connection. `db` is the book's latest
+ * connection. Copies lie beside the file, or in a folder that is made for the first one.
+ */
 export function testStorage(file = ':memory:') {
+  let folder = file === ':memory:' ? undefined : dirname(file);
+  const pathOf = (name) => (name === BOOK_FILE ? file : join((folder ??= scratchFolder()), name));
   const storage = {
     db: undefined as ReturnType<typeof openSqlite>,
+    pathOf,
     open: async () => (storage.db = openSqlite(file)),
+    openCopy: async (name) => openSqlite(pathOf(name)),
+    list: async () => (folder ? readdirSync(folder) : []),
+    copy: async (from, to) =>
+      pathOf(from) === ':memory:'
+        ? writeFileSync(pathOf(to), storage.db.raw.serialize())
+        : copyFileSync(pathOf(from), pathOf(to)),
+    move: async (from, to) => renameSync(pathOf(from), pathOf(to)),
+    remove: async (name) => rmSync(pathOf(name)),
   };
   return storage;
 }

@@ -1,6 +1,8 @@
 import type { Files } from '../../src/ports/files';
 import { report } from './outside';
 
+const downloads: string[] = [];
+
 /** A browser's file chooser and downloads, in place of the phone's picker and share sheet. */
 export const files: Files = {
   pick: () =>
@@ -27,7 +29,10 @@ export const files: Files = {
     const pieces: Blob[] = [];
     await produce((text) => pieces.push(new Blob([text])));
     const href = URL.createObjectURL(new Blob(pieces, { type: mimeType }));
+    downloads.push(href);
     Object.assign(document.createElement('a'), { href, download: name }).click();
     report({ kind: 'file', title: 'The share sheet opens', text: name });
   },
+
+  sweep: () => downloads.splice(0).forEach((href) => URL.revokeObjectURL(href)),
 };

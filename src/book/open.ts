@@ -1,10 +1,13 @@
-import type { Storage } from '../ports/storage';
-import type { System } from '../ports/system';
+import { keepCopy, pruneCopies } from './backup/copies';
+import { DamagedBook, latestSoundCopy } from './backup/recovery';
+import type { Phone } from './backup/scratch';
 import { createBook, type Book } from './book';
-import { migrate } from './migrations';
+import { migrate, MIGRATIONS, versionOf } from './migrations';
 import { createShopIfNew, type FirstRun } from './shop';
 import { createTx, inTransaction } from './tx';
 
+// The journal stays in its default mode, where the file alone is the whole book between writes.
+// Copies rely on that.
 const PRAGMAS = [
   'foreign_keys = ON',
   'synchronous = FULL',
@@ -15,16 +18,24 @@ const PRAGMAS = [
 
 /** Opens the book, bringing it up to this release. A failure leaves the file as it was. */
 export async function openBook(
-  { storage, system }: { storage: Storage; system: System },
+  phone: Phone,
   firstRun: FirstRun,
+  migrations = MIGRATIONS,
 ): Promise<Book> {
-  const db = await storage.open();
+  const db = await phone.storage.open();
   try {
-    const tx = createTx(db, system);
+    const tx = createTx(db, phone.system);
     for (const pragma of PRAGMAS) await tx.run(`PRAGMA ${pragma}`);
-    await migrate(tx);
+    const version = await versionOf(tx, migrations);
+    // SQLite takes a lost or emptied file for a new one. A copy shows that there was a book.
+    if (version === 0 && (await latestSoundCopy(phone))) throw new DamagedBook();
+    if (version > 0 && version < migrations.length) {
+      await keepCopy(phone, (query) => query(tx), 'update');
+      await pruneCopies(phone);
+    }
+    await migrate(tx, migrations);
     await inTransaction(tx, () => createShopIfNew(tx, firstRun));
-    return await createBook(db, system);
+    return await createBook(db, phone.system);
   } catch (error) {
     await db.close();
     throw error;

@@ -13,4 +13,6 @@ export interface Files {
     file: { name: string; mimeType: string },
     produce: (append: (text: string) => void) => Promise<void> | void,
   ): Promise<void>;
+  /** Deletes what earlier shares and picks left in the app's cache. */
+  sweep(): void;
 }

@@ -6,9 +6,15 @@ export const MIGRATIONS: readonly (readonly string[])[] = [firstBook];
 
 export class NewerBook extends Error {}
 
-export async function migrate(tx: Tx, migrations = MIGRATIONS): Promise<void> {
+/** How many migrations the book has had. Refuses a book from a newer release. */
+export async function versionOf(tx: Tx, migrations = MIGRATIONS): Promise<number> {
   const { user_version: applied } = await tx.one<{ user_version: number }>('PRAGMA user_version');
   if (applied > migrations.length) throw new NewerBook();
+  return applied;
+}
+
+export async function migrate(tx: Tx, migrations = MIGRATIONS): Promise<void> {
+  const applied = await versionOf(tx, migrations);
   for (const [index, statements] of migrations.entries()) {
     if (index < applied) continue;
     await inTransaction(tx, async () => {
