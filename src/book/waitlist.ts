@@ -104,12 +104,18 @@ export interface WaitInput extends Want {
 export async function saveWait(tx: Tx, { id, client, ...input }: WaitInput): Promise<void> {
   const want = valid(wantSchema, input);
   if (daysLeft(want, tx.now).length === 0) throw new Refusal('badDate');
-  const entryId = id ?? tx.newId();
-  if (id === undefined) {
-    const clientId = typeof client === 'string' ? client : await addClient(tx, client);
-    await tx.one('SELECT 1 FROM clients WHERE id = ? AND deleted = 0', [clientId]);
-    await insert(tx, 'waitlist', [{ id: entryId, clientId, ...want, createdAt: tx.stamp }]);
-  } else await update(tx, 'waitlist', id, want);
+  const clientId = typeof client === 'string' ? client : await addClient(tx, client);
+  // Asking again for the same days and part of day changes that entry instead of doubling it.
+  const { twinId } = await tx.one<{ twinId: string | null }>(
+    `SELECT (SELECT id FROM waitlist WHERE clientId = c.id AND days = ? AND partOfDay = ?) AS twinId
+     FROM clients c WHERE id = ? AND deleted = 0`,
+    [JSON.stringify(want.days), want.partOfDay, clientId],
+  );
+  const savedId = id ?? twinId;
+  const entryId = savedId ?? tx.newId();
+  await (savedId === null
+    ? insert(tx, 'waitlist', [{ id: entryId, clientId, ...want, createdAt: tx.stamp }])
+    : update(tx, 'waitlist', savedId, want));
   const current = (await currentWaits(tx)).map((wait) => wait.id);
   await tx.run(`DELETE FROM waitlist WHERE id NOT IN ${LIST}`, [JSON.stringify(current)]);
   await markOpeningsSeen(tx, [{ id: entryId, openings: await findOpenings(tx, want) }]);
