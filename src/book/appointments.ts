@@ -3,7 +3,7 @@ import { totalDuration, totalPrice } from '../domain/lines';
 import { STATUSES, type Appointment, type Line, type Status } from '../domain/model';
 import { Refusal } from '../domain/refusal';
 import { draftSchema, paymentSchema, valid, type Draft } from '../domain/schemas';
-import { DAY, dayOf, type WallTime } from '../domain/time';
+import { DAY, dayOf } from '../domain/time';
 import { getBooking } from './bookings';
 import { addClient } from './clients';
 import { insert, LIST, update } from './rows';
