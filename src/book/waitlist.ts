@@ -4,9 +4,9 @@ import { linesFor } from '../domain/lines';
 import type { ClientSummary } from '../domain/model';
 import { Refusal } from '../domain/refusal';
 import { valid, type ClientInput } from '../domain/schemas';
-import { merge, type Span } from '../domain/spans';
+import { merge, subtract, type Span } from '../domain/spans';
 import type { Day } from '../domain/time';
-import { daysLeft, openingsFor, wantSchema, type Want } from '../domain/waitlist';
+import { daysLeft, openingsFor, unseen, wantSchema, type Want } from '../domain/waitlist';
 import { readAvailability } from './availability';
 import { addClient } from './clients';
 import { readDeviceFact, saveDeviceFact } from './device-facts';
@@ -81,16 +81,32 @@ const SEEN = 'waitlistSeen';
 export const readSeenOpenings = async (tx: Tx): Promise<Seen> =>
   (await readDeviceFact<Seen>(tx, SEEN)) ?? {};
 
+type Openings = Pick<Waiting, 'id' | 'openings'>;
+
 /** A fact about this phone, so that closing the notice leaves a cancellation's Undo on offer. */
-export async function markOpeningsSeen(
-  tx: Tx,
-  entries: readonly Pick<Waiting, 'id' | 'openings'>[],
-): Promise<void> {
-  const seen = await readSeenOpenings(tx);
-  for (const { id, openings } of entries) seen[id] = merge(openings);
+async function saveSeen(tx: Tx, changes: [id: string, seen: Span[]][]): Promise<void> {
+  const seen = { ...(await readSeenOpenings(tx)), ...Object.fromEntries(changes) };
   const kept = await tx.all<{ id: string }>('SELECT id FROM waitlist');
   const value = Object.fromEntries(kept.map(({ id }) => [id, seen[id]]));
   await saveDeviceFact(tx, { key: SEEN, value });
+}
+
+export const markOpeningsSeen = (tx: Tx, entries: readonly Openings[]): Promise<void> =>
+  saveSeen(
+    tx,
+    entries.map(({ id, openings }) => [id, merge(openings)]),
+  );
+
+/** A known opening that has since been taken is news again if it comes free once more. */
+export async function forgetTakenOpenings(tx: Tx): Promise<void> {
+  const seen = await readSeenOpenings(tx);
+  await saveSeen(
+    tx,
+    (await readWaitlist(tx)).map(({ id, openings }) => [
+      id,
+      subtract(merge(openings), unseen(openings, seen[id])),
+    ]),
+  );
 }
 
 export interface WaitInput extends Want {

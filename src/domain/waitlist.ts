@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { freeSlots, type Availability, type Slot } from './availability';
-import type { Gap } from './gaps';
+import { gapsIn, type Gap } from './gaps';
 import type { Timing } from './model';
 import { id, MAX_LINES, whole } from './schemas';
 import { clip, merge, subtract, type Span } from './spans';
@@ -43,6 +43,20 @@ export const daysLeft = (
   { days, partOfDay }: Pick<Want, 'days' | 'partOfDay'>,
   now: WallTime,
 ): Day[] => days.filter((day) => at(day, HOURS[partOfDay].end) > now);
+
+const LONG_VISIT_MIN = 60;
+
+/** Open time is still ahead, but bookings leave no room in it for the longest service, or for an hour. */
+export function isFull(
+  day: readonly Availability[],
+  services: readonly Timing[],
+  now: WallTime,
+): boolean {
+  const longest = Math.max(GRID_MIN, ...services.map(({ durationMin }) => durationMin));
+  const hasRoom = (own: readonly Availability[]): boolean =>
+    gapsIn(own, now, Math.min(longest, LONG_VISIT_MIN)).length > 0;
+  return !hasRoom(day) && hasRoom(day.map((own) => ({ ...own, free: own.open })));
+}
 
 // Finer than the slot step, since a cancellation can free 10:50–11:20 between two bookings.
 const GRID_MIN = 5;

@@ -1,6 +1,97 @@
+import { router } from 'expo-router';
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
+import ListPlus from 'lucide-react-native/icons/list-plus';
+import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import type { DayProps } from './use-day';
+import { markOpeningsSeen, type Waiting } from '../../book/waitlist';
+import { dayOf, isoDay } from '../../domain/time';
+import { isFull } from '../../domain/waitlist';
+import { waitlistText } from '../../i18n/text/waitlist';
+import { useText } from '../../i18n/use-text';
+import { IconButton } from '../../ui/button';
+import { Chip, ChipWrap } from '../../ui/chip';
+import { Column, Inline } from '../../ui/layout';
+import { Notice } from '../../ui/states';
+import { space } from '../../ui/theme';
+import { useNow } from '../shared/clock';
+import { bookOffer, useOfferLabel } from '../shared/offers';
+import { useShop } from '../shared/shop';
+import { useMatches, useMessageMatch, useWaitlist } from '../shared/waiting';
+import { useAddToWaitlist } from '../shared/waitlist-offer';
+import { useWrite } from '../shared/write';
+import { useDay, type DayProps } from './use-day';
 
-export const WaitlistChip: (props: DayProps) => ReactNode = () => null;
+/** Adds someone to a full day that nobody waits for yet, and otherwise leads to those who wait. */
+export function WaitlistChip({ day, barberId }: DayProps): ReactNode {
+  const t = useText(waitlistText);
+  const now = useNow();
+  const add = useAddToWaitlist();
+  const waitlist = useWaitlist();
+  const { activeServices } = useShop();
+  const availability = useDay({ day, barberId })?.availability;
+  if (!waitlist || !availability || day < dayOf(now)) return null;
 
-export const WaitlistNotice = (): ReactNode => null;
+  const number = waitlist.filter(({ days }) => days.includes(day)).length;
+  if (number === 0 && isFull(availability, activeServices, now))
+    return <Chip icon={ListPlus} label={t('addToWaitlist')} onPress={() => add(day, barberId)} />;
+  if (waitlist.length === 0) return null;
+  const params = { day: isoDay(day), barberId: barberId ?? undefined };
+  return (
+    <Chip
+      icon={ListOrdered}
+      label={number === 0 ? t('waitlist') : t('waitingCount', { number })}
+      onPress={() => router.navigate({ pathname: '/waitlist', params })}
+    />
+  );
+}
+
+function News({ waitlist }: { waitlist: Waiting[] }): ReactNode {
+  const t = useText(waitlistText);
+  const write = useWrite();
+  const message = useMessageMatch();
+  const offerLabel = useOfferLabel();
+  const [first, ...others] = useMatches(waitlist).filter(({ isNews }) => isNews);
+
+  const offer = first?.offers[0];
+  if (!first || !offer) return null;
+  const { id, name } = first.client;
+  return (
+    <Column inset role="status" style={{ paddingBottom: space.sm }}>
+      <Notice icon={ListOrdered} text={t('nowFits', { name, when: offerLabel(offer) })}>
+        <Inline gap="none" style={{ marginVertical: -space.xs, marginRight: -space.sm }}>
+          <Column grow>
+            <ChipWrap>
+              <Chip
+                label={t('message')}
+                spoken={t('messageName', { name })}
+                onPress={() => message(first)}
+              />
+              <Chip
+                label={t('book')}
+                spoken={t('bookName', { name, when: offerLabel(offer) })}
+                onPress={() => bookOffer(offer, id, first.serviceIds)}
+              />
+              {others.length > 0 && (
+                <Chip
+                  label={t('moreFit', { number: others.length })}
+                  onPress={() => router.navigate('/waitlist')}
+                />
+              )}
+            </ChipWrap>
+          </Column>
+          <IconButton
+            icon={X}
+            label={t('dismiss')}
+            onPress={() => write(markOpeningsSeen, waitlist)}
+          />
+        </Inline>
+      </Notice>
+    </Column>
+  );
+}
+
+/** Says who fits time that has come free, on whichever day. */
+export function WaitlistNotice(): ReactNode {
+  const waitlist = useWaitlist();
+  return !!waitlist?.length && <News waitlist={waitlist} />;
+}

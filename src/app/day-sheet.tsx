@@ -1,0 +1,1 @@
+export { DaySheetScreen as default } from '../screens/day-sheet/day-sheet-screen';

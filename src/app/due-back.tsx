@@ -1,0 +1,1 @@
+export { DueBackScreen as default } from '../screens/due-back/due-back-screen';

@@ -1,0 +1,111 @@
+import { LegendList } from '@legendapp/list/react-native';
+import { useIsFocused } from 'expo-router';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { listDueBack, readInvitation, type DueClient } from '../../book/due-back';
+import { dueBackText } from '../../i18n/text/due-back';
+import { useText } from '../../i18n/use-text';
+import { openSheet } from '../../ui/ask';
+import { IconButton } from '../../ui/button';
+import { Column, Inline } from '../../ui/layout';
+import { FLOATING_CLEARANCE, Screen } from '../../ui/screen';
+import { Empty } from '../../ui/states';
+import { Text } from '../../ui/text';
+import { space, useColors } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import { useBook, useRead } from '../shared/book';
+import { useToday } from '../shared/clock';
+import { useMessageClient } from '../shared/messaging';
+import { dotted } from '../shared/naming';
+import { RatingTag } from '../shared/rating-tag';
+import { useFormat } from '../shared/shop';
+import { useReportFailure } from '../shared/write';
+import { DueSheet } from './due-sheet';
+import { useInvitationText, useRoughSpan } from './wording';
+
+function DueRow({ due }: { due: DueClient }): ReactNode {
+  const t = useText(dueBackText);
+  const book = useBook();
+  const format = useFormat();
+  const roughly = useRoughSpan();
+  const invitationText = useInvitationText();
+  const messageClient = useMessageClient();
+  const reportFailure = useReportFailure();
+  const { client, daysLate, spent } = due;
+
+  async function invite(): Promise<void> {
+    const invitation = await book.read(readInvitation, client.id).catch(reportFailure);
+    if (invitation) await messageClient(client, invitationText(client.name, invitation));
+  }
+
+  return (
+    <Inline style={[styles.row, { borderBottomColor: useColors().rule }]}>
+      <Touchable style={styles.who} onPress={() => openSheet(DueSheet, { due, onInvite: invite })}>
+        <Inline>
+          <Text variant="strong">{client.name}</Text>
+          <RatingTag rating={client.rating} />
+        </Inline>
+        <Text variant="caption" tone="muted">
+          {dotted(t('overdue', { span: roughly(daysLate) }), format.money(spent))}
+        </Text>
+      </Touchable>
+      <IconButton
+        kind="secondary"
+        icon={MessageCircle}
+        label={t('messageName', { name: client.name })}
+        onPress={invite}
+      />
+    </Inline>
+  );
+}
+
+export function DueBackScreen(): ReactNode {
+  const t = useText(dueBackText);
+  const list = useRead(listDueBack, useToday(), { enabled: useIsFocused() });
+  const firstDrifted = list?.find(({ drifted }) => drifted);
+
+  return (
+    <Screen title={t('dueBack')} scroll={false}>
+      {list?.length === 0 && (
+        <Empty icon={CalendarClock} title={t('nobodyDue')} detail={t('nobodyDueHint')} />
+      )}
+      {!!list?.length && (
+        <LegendList
+          data={list}
+          extraData={firstDrifted}
+          keyExtractor={({ client }) => client.id}
+          renderItem={({ item }) => (
+            <>
+              {item === firstDrifted && (
+                <Text variant="label" tone="muted" role="heading" style={styles.heading}>
+                  {t('drifted')}
+                </Text>
+              )}
+              <DueRow due={item} />
+            </>
+          )}
+          recycleItems
+          estimatedItemSize={64}
+          maintainVisibleContentPosition={false}
+          ListHeaderComponent={
+            <Column inset>
+              <Text variant="caption" tone="muted">
+                {t('whoIsDue')}
+              </Text>
+            </Column>
+          }
+          style={{ flex: 1 }}
+          contentContainerStyle={{ paddingBottom: FLOATING_CLEARANCE }}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { marginHorizontal: space.lg, borderBottomWidth: StyleSheet.hairlineWidth },
+  who: { flex: 1, minHeight: 64, justifyContent: 'center', paddingVertical: space.sm },
+  heading: { paddingHorizontal: space.lg, paddingTop: space.xl },
+});
