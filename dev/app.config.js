@@ -1,7 +1,9 @@
-const { expo } = require('../app.json');
+// This root only serves scripts. Native projects are generated from the one above it.
+const { icon, ios, android, locales, plugins, ...expo } = require('../app.json').expo;
 
 module.exports = {
   ...expo,
   platforms: [...expo.platforms, 'web'],
+  plugins: ['expo-router'],
   web: { output: 'single', favicon: '../assets/favicon.png' },
 };

@@ -3,6 +3,7 @@ import { system } from '../../src/device/system';
 import { Chip, ChipWrap, Choice, type Option } from '../../src/ui/chip';
 import { Section } from '../../src/ui/layout';
 import { Text } from '../../src/ui/text';
+import { opened } from '../ports';
 import { backend, grantPaidTier, vendors } from '../stand-ins/vendors';
 import type { CapturedEvent } from '../stand-ins/vendors/analytics';
 import type { Condition } from '../stand-ins/vendors/backend';
@@ -26,7 +27,8 @@ const describe = (events: CapturedEvent[]): string =>
 export function VendorsPanel(): ReactNode {
   const [condition, setCondition] = useState<Condition>('online');
   const [events, setEvents] = useState<CapturedEvent[]>();
-  useEffect(() => void backend.condition().then(setCondition, () => undefined), []);
+  // SQLite is left alone until the book has opened, which it cannot in a second browser tab.
+  useEffect(() => void opened.db?.then(backend.condition).then(setCondition, () => undefined), []);
 
   async function changeCondition(next: Condition): Promise<void> {
     setCondition(next);

@@ -6,7 +6,9 @@ import { useText } from '../../i18n/use-text';
 import type { Billing } from '../../ports/vendors';
 import { Button } from '../../ui/button';
 import { Column, Section } from '../../ui/layout';
-import { Screen } from '../../ui/screen';
+import { useCovered } from '../../ui/overlay';
+import { goBack, Screen } from '../../ui/screen';
+import { Sheet } from '../../ui/sheet';
 import { Notice } from '../../ui/states';
 import { Text } from '../../ui/text';
 import { hideToast, showToast } from '../../ui/toast';
@@ -49,43 +51,43 @@ function Purchases({ billing, plan }: { billing: Billing; plan: Plan }): ReactNo
   ));
 }
 
+function Overview({ plan, onSale }: { plan: Plan; onSale: boolean }): ReactNode {
+  const t = useText(planText);
+  const counts = useRead(countLimited);
+  if (!counts) return null;
+  const overLimit = !plan.pro && LIMITED.some((kind) => counts[kind] > FREE_LIMITS[kind]);
+  return (
+    <Column inset gap="md">
+      <Column>
+        <Text variant="figure" role="heading" aria-level={2}>
+          {t(planName(plan))}
+        </Text>
+        <Text tone="muted">
+          {plan.standing === 'trial'
+            ? t('trialDetail', { count: plan.daysLeft })
+            : t(`${plan.standing}Detail`)}
+        </Text>
+      </Column>
+      {!onSale && <Notice text={t('noBilling')} />}
+      {overLimit && <Notice text={t('overLimit')} />}
+      <Tiers counts={counts} pro={plan.pro} freeBackup={!onSale} />
+      <Text variant="caption" tone="muted">
+        {t('inBoth')}
+      </Text>
+    </Column>
+  );
+}
+
 export function PlanScreen(): ReactNode {
   const t = useText(planText);
   const { billing } = usePorts();
   const plan = usePlan();
-  const counts = useRead(countLimited);
-
-  return (
-    <Screen
-      title={t('plan')}
-      footer={billing && plan && <Purchases billing={billing} plan={plan} />}
-    >
-      {plan && counts && (
-        <>
-          <Column inset gap="md">
-            <Column>
-              <Text variant="figure" role="heading" aria-level={2}>
-                {t(planName(plan))}
-              </Text>
-              <Text tone="muted">
-                {plan.standing === 'trial'
-                  ? t('trialDetail', { count: plan.daysLeft })
-                  : t(`${plan.standing}Detail`)}
-              </Text>
-            </Column>
-            {!billing && <Notice text={t('noBilling')} />}
-            {!plan.pro && LIMITED.some((kind) => counts[kind] > FREE_LIMITS[kind]) && (
-              <Notice text={t('overLimit')} />
-            )}
-          </Column>
-          <Section inset>
-            <Tiers counts={counts} pro={plan.pro} freeBackup={!billing} />
-            <Text variant="caption" tone="muted">
-              {t('inBoth')}
-            </Text>
-          </Section>
-        </>
-      )}
-    </Screen>
-  );
+  // A limit can be met inside a sheet, which covers every screen and holds what was typed.
+  const [overSheet] = useState(useCovered());
+  const page = {
+    title: t('plan'),
+    children: plan && <Overview plan={plan} onSale={billing !== undefined} />,
+    footer: plan && billing && <Purchases billing={billing} plan={plan} />,
+  };
+  return overSheet ? <Sheet {...page} onClose={goBack} /> : <Screen {...page} />;
 }

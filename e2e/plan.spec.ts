@@ -1,0 +1,110 @@
+import { expect, test } from './fixtures';
+
+const LIMIT = 'Free plan holds 50 clients. Upgrade for unlimited.';
+const TRIAL = 'Start 7-day free trial';
+
+const banner = (app) => app.control('Ad', 'group');
+
+async function fiftyClients(shop) {
+  for (let number = 1; number <= 50; number++) await shop.client(`Client ${number}`);
+}
+
+async function addClient(app, name) {
+  await app.tab('Clients');
+  await app.tap('Add client');
+  await app.type('Name', name);
+  await app.tap('Save');
+}
+
+async function openPlan(app) {
+  await app.tab('Settings');
+  await app.tap(/^Plan/);
+}
+
+test('check 3: the 51st client is refused with the upgrade message', async ({ app }) => {
+  await app.openWith(fiftyClients);
+  await addClient(app, 'Ana Ruiz');
+  await expect(app.text(LIMIT)).toBeVisible();
+  expect(await app.sql('SELECT id FROM clients')).toHaveLength(50);
+
+  await test.step('upgrading keeps what was typed', async () => {
+    await app.tap('Upgrade');
+    await app.tap(TRIAL);
+    await expect(app.text('7 days left.')).toBeVisible();
+    await app.tap('Close');
+    await app.tap('Save');
+    await expect(app.control(/Ana Ruiz/)).toBeVisible();
+  });
+});
+
+test('the trial removes the banner until it ends, even offline, and comes once', async ({
+  app,
+}) => {
+  await app.open();
+  await app.tap('Remove ads');
+  await app.tap(TRIAL);
+  await expect(app.text('Pro trial')).toBeVisible();
+  await app.tap('Back');
+  await expect(app.text('No appointments this day')).toBeVisible();
+  await expect(banner(app)).toBeHidden();
+
+  await app.panel('Offline', 'radio');
+  await openPlan(app);
+  await app.waitUntil('2027-01-21T07:50');
+  await expect(app.text('1 day left.')).toBeVisible();
+  await app.waitUntil('2027-01-21T08:10');
+  await expect(app.text(/^Your free trial has ended/)).toBeVisible();
+  await expect(app.control(TRIAL)).toBeHidden();
+
+  await app.panel('Online', 'radio');
+  await app.page.clock.setSystemTime('2027-01-15T08:00Z');
+  await app.restart();
+  await expect(banner(app)).toBeVisible();
+  await app.tap('Remove ads');
+  await app.tap('Restore purchases');
+  await expect(app.text('The store found no active purchase to restore.')).toBeVisible();
+});
+
+test('a restored purchase lasts 7 days offline, and returns with the network', async ({ app }) => {
+  await app.open();
+  await app.panel('Buy on another phone');
+  await openPlan(app);
+  await expect(app.text('Free plan')).toBeVisible();
+  await app.tap('Restore purchases');
+  await expect(app.text('Your subscription is active.')).toBeVisible();
+
+  await app.panel('Offline', 'radio');
+  await app.waitUntil('2027-01-21T07:50');
+  await app.restart();
+  await openPlan(app);
+  await app.tap('Restore purchases');
+  await expect(app.text(/^The store did not answer/)).toBeVisible();
+  await expect(app.text('Your subscription is active.')).toBeVisible();
+
+  await app.waitUntil('2027-01-21T08:10');
+  await expect(app.text(/^Pro is paused/)).toBeVisible();
+  await app.panel('Online', 'radio');
+  await expect(app.text('Your subscription is active.')).toBeVisible();
+});
+
+test('the sample shop is on the paid tier, and clearing the app is a free install', async ({
+  app,
+}) => {
+  await app.open();
+  await app.panel('Hanging', 'radio');
+  await app.tap('Dev panel');
+  await Promise.all([
+    app.page.waitForEvent('load', { timeout: 60_000 }),
+    app.tap('Load a sample shop'),
+  ]);
+  await openPlan(app);
+  await expect(app.text('Your subscription is active.')).toBeVisible();
+
+  await app.panel('Online', 'radio');
+  await app.panel('End the trial');
+  await expect(app.text(/^Everything in your book stays/)).toBeVisible();
+
+  await app.tap('Dev panel');
+  await app.tap('Clear the app');
+  await expect(app.control(TRIAL)).toBeVisible({ timeout: 60_000 });
+});
