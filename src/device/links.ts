@@ -12,6 +12,10 @@ export const links: Links = {
     ),
   share: async (message) => void (await Share.share({ message })),
   copy: async (text) => void (await setStringAsync(text)),
-  print: (html) => printAsync({ html }),
+  print: (html) =>
+    printAsync({ html }).catch((error: { code?: string }) => {
+      // This is how iOS says that the owner closed the dialog.
+      if (error.code !== 'ERR_PRINT_INCOMPLETE') throw error;
+    }),
   openSystemSettings: () => Linking.openSettings(),
 };

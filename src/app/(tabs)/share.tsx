@@ -1,10 +1,1 @@
-import type { ReactNode } from 'react';
-import { Screen } from '../../ui/screen';
-
-export default function Tab(): ReactNode {
-  return (
-    <Screen tab title="share">
-      {null}
-    </Screen>
-  );
-}
+export { ShareScreen as default } from '../../screens/share/share-screen';

@@ -1,0 +1,1 @@
+export { FreeTimesScreen as default } from '../screens/share/free-times-screen';
