@@ -11,7 +11,11 @@ const untranspiled = [
   '@op-engineering',
   'standard-navigation',
   'lucide-react-native',
+  'ensure-string',
+  '@exodus',
 ];
+
+const transformIgnorePatterns = [`/node_modules/(?!(${untranspiled.join('|')}))`];
 
 const phone = (platform) => ({
   displayName: platform,
@@ -20,7 +24,7 @@ const phone = (platform) => ({
   roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
   testMatch: ['**/*.test.tsx', '**/src/device/**/*.test.ts'],
   transform: { '\\.mjs$': 'babel-jest' },
-  transformIgnorePatterns: [`/node_modules/(?!(${untranspiled.join('|')}))`],
+  transformIgnorePatterns,
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts', '<rootDir>/test/setup-screens.ts'],
 });
 
@@ -34,8 +38,9 @@ module.exports = {
       roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
       testMatch: ['**/*.test.ts'],
       testPathIgnorePatterns: ['/node_modules/', '/src/device/'],
+      transformIgnorePatterns,
       transform: {
-        '\\.ts$': [
+        '\\.[jt]s$': [
           'babel-jest',
           {
             configFile: false,

@@ -7,6 +7,7 @@ import type { Database } from '../src/ports/database';
 import { alerts } from './stand-ins/alerts';
 import { contacts } from './stand-ins/contacts';
 import { files } from './stand-ins/files';
+import { loadGraphics } from './stand-ins/graphics';
 import { links } from './stand-ins/links';
 import { speech } from './stand-ins/speech';
 import { storage } from './stand-ins/storage';
@@ -15,7 +16,7 @@ import { vendors } from './stand-ins/vendors';
 export const inBrowser = Platform.OS === 'web';
 
 const services: Ports = inBrowser
-  ? { system, haptics, storage, links, alerts, contacts, speech, files }
+  ? { system, haptics, storage, links, alerts, contacts, speech, files, loadGraphics }
   : phone;
 
 /** The app's own connection, which the panel closes before it rewrites the book. */

@@ -52,13 +52,16 @@ async function availabilityIn(
   });
 }
 
+/** The same days as if nothing were booked. */
+export async function readOpenHours(tx: Tx, query: AvailabilityQuery): Promise<Availability[]> {
+  return availability(await emptyDiary(tx, await readShop(tx), query));
+}
+
 /** Those of the placements that do not lie wholly in their barber's open time. */
 export async function outsideHours(tx: Tx, placements: readonly Placement[]): Promise<Placement[]> {
   if (placements.length === 0) return [];
   const days = placements.flatMap(({ start, end }) => [dayOf(start), dayOf(end)]);
-  const hours = availability(
-    await emptyDiary(tx, await readShop(tx), { from: Math.min(...days), to: Math.max(...days) }),
-  );
+  const hours = await readOpenHours(tx, { from: Math.min(...days), to: Math.max(...days) });
   return placements.filter((placement) => {
     const near = hours.filter(
       ({ day, barberId }) =>

@@ -1,5 +1,3 @@
-import 'intl-pluralrules';
-import { createInstance } from 'i18next';
 import type { Language } from '../domain/model';
 import type { Catalogue, Entries, Entry } from './catalogue';
 import { commonText } from './text/common';
@@ -23,41 +21,15 @@ export type Translate<Own extends Entries = Common> = <Key extends keyof WithCom
   ...values: Values<WithCommon<Own>[Key]>
 ) => string;
 
-const i18next = createInstance();
-void i18next.init({
-  resources: {},
-  lng: 'en',
-  fallbackLng: false,
-  fallbackNS: commonText.name,
-  initAsync: false,
-  showSupportNotice: false,
-  interpolation: { escapeValue: false },
-});
-
-function load({ name, entries }: Catalogue, language: Language): void {
-  if (i18next.hasResourceBundle(language, name)) return;
-  const sentences = Object.entries(entries).flatMap(([key, entry]) => {
-    const own = entry[language];
-    if (typeof own === 'string') return [[key, own]];
-    // The plural rules count a Portuguese zero as singular, which nobody writes.
-    return [
-      [`${key}_zero`, own[1]],
-      [`${key}_one`, own[0]],
-      [`${key}_many`, own[1]],
-      [`${key}_other`, own[1]],
-    ];
-  });
-  i18next.addResourceBundle(language, name, Object.fromEntries(sentences));
-}
-
 export function translator<Own extends Entries>(
   text: Catalogue<Own>,
   language: Language,
 ): Translate<Own> {
-  load(commonText, language);
-  load(text, language);
-  return (key, ...[values]) => {
-    const replace = values as { count?: number } | undefined;
-    return i18next.t(key, { lng: language, ns: text.name, count: replace?.count, replace });
+  return (key, ...[given]) => {
+    const values = (given ?? {}) as Record<string, string | number>;
+    const forms = (text.entries[key] ?? commonText.entries[key as keyof Common])[language];
+    const sentence = typeof forms === 'string' ? forms : forms[values.count === 1 ? 0 : 1];
+    // One pass, so that a name which itself holds braces stays as it is.
+    return sentence.replace(/{{(\w+)}}/g, (_, name: string) => String(values[name]));
   };
 }

@@ -18,4 +18,6 @@ export interface Ports extends Vendors {
   contacts: Contacts;
   speech: Speech;
   files: Files;
+  /** Readies the engine that draws charts, where it is not built in. */
+  loadGraphics?: () => Promise<void>;
 }
