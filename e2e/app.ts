@@ -87,6 +87,8 @@ export class App {
     await touch('touchStart', 0);
     await this.page.waitForTimeout(hold);
     if (dx || dy) for (let step = 1; step <= 10; step++) await touch('touchMove', step / 10);
+    // Chromium swallows the tap that follows a fling.
+    await this.page.waitForTimeout(120);
     await touch('touchEnd', 1);
     await session.detach();
   }

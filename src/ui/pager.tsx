@@ -1,4 +1,4 @@
-import { useDeferredValue, useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useLayoutEffect, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -49,7 +49,6 @@ interface PagerProps {
 export function Pager({ index, onTurn, children }: PagerProps): ReactNode {
   const position = useSharedValue(index);
   const width = useSharedValue(1);
-  const [dragging, setDragging] = useState(false);
   // The new far neighbour is drawn after the turn has shown, so that it never delays it.
   const settled = useDeferredValue(index, NaN);
   const pages = Math.abs(settled - index) <= 1 ? [settled - 1, settled, settled + 1] : [index];
@@ -64,13 +63,11 @@ export function Pager({ index, onTurn, children }: PagerProps): ReactNode {
         .withTestId('pager')
         .activeOffsetX([-14, 14])
         .failOffsetY([-14, 14])
-        .onStart(() => scheduleOnRN(setDragging, true))
         .onUpdate(({ translationX }) => position.set(index - translationX / width.get()))
         .onEnd(({ translationX, velocityX }, finished) => {
           const reach = -(translationX + velocityX * FLICK.seconds) / width.get();
           const step = finished && Math.abs(reach) > FLICK.share ? Math.sign(reach) : 0;
           position.set(withTiming(index + step, GLIDE));
-          scheduleOnRN(setDragging, false);
           if (step !== 0) scheduleOnRN(onTurn, step);
         }),
     [index, onTurn, position, width],
@@ -88,8 +85,6 @@ export function Pager({ index, onTurn, children }: PagerProps): ReactNode {
             {children(page)}
           </Page>
         ))}
-        {/* Takes the release of a mouse, which would otherwise press the row that the swipe began on. */}
-        {dragging && <View style={StyleSheet.absoluteFill} />}
       </View>
     </GestureDetector>
   );

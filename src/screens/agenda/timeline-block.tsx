@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { busySpans } from '../../domain/busy';
@@ -50,7 +50,6 @@ export function TimelineBlock({
   const { haptics } = usePorts();
   const snap = Math.min(useShop().settings.slotStepMin, 15);
   const [held, setHeld] = useState<{ columns: number; minutes: number } | null>(null);
-  const wasDragged = useRef(false);
   const { columns = 0, minutes = 0 } = held ?? {};
   const roomy = sideways.step / lanes >= ROOMY;
   const [shown = booking] = clip([booking], window);
@@ -85,11 +84,7 @@ export function TimelineBlock({
   const drag = Gesture.Pan()
     .runOnJS(true)
     .activateAfterLongPress(HOLD_MS)
-    .onBegin(() => (wasDragged.current = false))
-    .onStart((event) => {
-      wasDragged.current = true;
-      hold(landing(event));
-    })
+    .onStart((event) => hold(landing(event)))
     .onUpdate((event) => {
       const place = landing(event);
       if (place.columns !== columns || place.minutes !== minutes) hold(place);
@@ -121,7 +116,7 @@ export function TimelineBlock({
       >
         <Touchable
           aria-label={useSpoken(booking)}
-          onPress={() => wasDragged.current || openAppointment(booking.id)}
+          onPress={() => openAppointment(booking.id)}
           style={[styles.block, { backgroundColor: colors.surface, borderLeftColor: color }]}
         >
           {/* Only busy time is tinted, so processing time shows as a pale band. */}
