@@ -4,6 +4,8 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import type { Copy } from '../../book/backup/copies';
+import { recover } from '../../book/backup/recovery';
 import type { Book } from '../../book/book';
 import { openBook } from '../../book/open';
 import { commonText } from '../../i18n/text/common';
@@ -15,7 +17,7 @@ import { useColors } from '../../ui/theme';
 import { PortsContext } from '../shared/ports';
 import { BookProvider } from './book-provider';
 import { CrashBoundary } from './crash-boundary';
-import { Recovery } from './recovery';
+import { RecoverContext, Recovery } from './recovery';
 
 function open(ports: Ports): Promise<Book> {
   const region = ports.system.region();
@@ -42,6 +44,16 @@ export function Launch({ ports, children }: { ports: Ports; children: ReactNode 
     );
   }, [ports, opened]);
 
+  async function recoverFrom(copy: Copy | null): Promise<void> {
+    try {
+      if (opened && 'book' in opened) await opened.book.close();
+      await recover(ports, copy);
+      setOpened(null);
+    } catch (error) {
+      setOpened({ error });
+    }
+  }
+
   const ready = fontsSettled && opened !== null;
   useEffect(() => {
     if (ready) hideSplash();
@@ -54,14 +66,16 @@ export function Launch({ ports, children }: { ports: Ports; children: ReactNode 
           <PortsContext value={ports}>
             <LanguageContext value={language}>
               <StatusBar />
-              {ready &&
-                ('book' in opened ? (
-                  <CrashBoundary>
-                    <BookProvider book={opened.book}>{children}</BookProvider>
-                  </CrashBoundary>
-                ) : (
-                  <Recovery onRetry={() => setOpened(null)} />
-                ))}
+              <RecoverContext value={recoverFrom}>
+                {ready &&
+                  ('book' in opened ? (
+                    <CrashBoundary>
+                      <BookProvider book={opened.book}>{children}</BookProvider>
+                    </CrashBoundary>
+                  ) : (
+                    <Recovery error={opened.error} atLaunch onRetry={() => setOpened(null)} />
+                  ))}
+              </RecoverContext>
             </LanguageContext>
           </PortsContext>
         </KeyboardProvider>

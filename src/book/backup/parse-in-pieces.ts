@@ -1,0 +1,91 @@
+import { BadBackup } from './fault';
+import type { Step } from './progress';
+
+const PIECE_BYTES = 128 * 1024;
+/** Far more than any one record, or everything outside the lists, can take up. */
+const MAX_UNPARSED = 1_000_000;
+
+// Runs to the next bracket outside a string, or to a string that does not end in this piece.
+const TO_NEXT_BRACKET = /[^"[\]{}]*(?:"[^"\\]*(?:\\[^][^"\\]*)*"[^"[\]{}]*)*/y;
+
+function parse<Value>(json: string): Value {
+  try {
+    return JSON.parse(json) as Value;
+  } catch {
+    throw new BadBackup('garbled');
+  }
+}
+
+function decode(decoder: TextDecoder, piece: Uint8Array): string {
+  try {
+    return decoder.decode(piece, { stream: true });
+  } catch {
+    throw new BadBackup('notText');
+  }
+}
+
+/**
+ * What `JSON.parse` gives for an object in UTF-8, without seconds of frozen screen on a large one.
+ * The items of its lists are parsed a piece at a time. The outline around them is parsed last.
+ */
+export async function parseInPieces(
+  bytes: Uint8Array,
+  step: Step,
+  pieceBytes = PIECE_BYTES,
+): Promise<Record<string, unknown>> {
+  const decoder = new TextDecoder('utf-8', { fatal: true });
+  const lists: unknown[][][] = [];
+  let batches: unknown[][] | null = null;
+  let outline = '';
+  let text = '';
+  let at = 0;
+  let depth = 0;
+
+  function take(length: number): string {
+    const taken = text.slice(0, length);
+    text = text.slice(length);
+    at -= length;
+    return taken;
+  }
+
+  for (let offset = 0; offset < bytes.length; offset += pieceBytes) {
+    await step(offset / bytes.length);
+    text += decode(decoder, bytes.subarray(offset, offset + pieceBytes));
+    if (/^\s*[^\s{]/.test(outline || text)) throw new BadBackup('otherFormat');
+    let lastItem = 0;
+    for (;;) {
+      TO_NEXT_BRACKET.lastIndex = at;
+      TO_NEXT_BRACKET.test(text);
+      at = TO_NEXT_BRACKET.lastIndex;
+      const mark = text[at];
+      if (mark === undefined || mark === '"') break;
+      const opens = mark === '{' || mark === '[';
+      at++;
+      depth += opens ? 1 : -1;
+      if (opens && depth === 3) {
+        lastItem = at - 1;
+      } else if (mark === '[' && depth === 2) {
+        // In the outline, a list holds only its number.
+        outline += take(at) + lists.length;
+        lists.push((batches = []));
+        lastItem = 0;
+      } else if (batches && depth === 1) {
+        batches.push(parse(`[${take(at - 1)}]`));
+        batches = null;
+      }
+    }
+    // The last item may be unfinished. A 0 stands in for it, so that the comma before it is checked.
+    if (batches && lastItem > 0)
+      batches.push(parse<unknown[]>(`[${take(lastItem)} 0]`).slice(0, -1));
+    if (outline.length + text.length > MAX_UNPARSED) throw new BadBackup('garbled');
+  }
+
+  outline += text;
+  if (depth > 0 || outline.trim() === '') throw new BadBackup('cutOff');
+  return Object.fromEntries(
+    Object.entries(parse<object>(outline)).map(([key, value]: [string, unknown]) => [
+      key,
+      Array.isArray(value) ? lists[value[0] as number]?.flat() : value,
+    ]),
+  );
+}

@@ -1,0 +1,10 @@
+import { countLimited, type Counts } from '../limits';
+import type { Tx } from '../tx';
+
+/** What the owner would count in a book: no deleted clients, and nothing archived. */
+export type Tally = Counts & { appointments: number };
+
+export const tallyBook = async (tx: Tx): Promise<Tally> => ({
+  ...(await tx.one<{ appointments: number }>('SELECT count(*) AS appointments FROM appointments')),
+  ...(await countLimited(tx)),
+});
