@@ -33,6 +33,9 @@ export function readPhone(text: string, country: string): string | null {
   return parse(typed.replace(/^00/, '+'), country) ?? parse(typed, country);
 }
 
+export const isMobile = (phone: string): boolean =>
+  parsePhoneNumberFromString(phone)?.getType() === 'MOBILE';
+
 /** Local numbers as they are dialled, others with their country code. */
 export function showPhone(phone: string, country: string): string {
   const number = parsePhoneNumberFromString(phone);

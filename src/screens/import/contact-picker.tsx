@@ -1,0 +1,99 @@
+import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { reachable } from '../../domain/import/people';
+import { fold } from '../../domain/text';
+import { importText } from '../../i18n/text/import';
+import { pickerText } from '../../i18n/text/pickers';
+import { useText } from '../../i18n/use-text';
+import type { Contact } from '../../ports/contacts';
+import { SearchField } from '../../ui/field';
+import { Column } from '../../ui/layout';
+import { CheckRow, Row } from '../../ui/row';
+import { useFormat } from '../shared/shop';
+
+export interface Listed {
+  contact: Contact;
+  /** The name's words, each after a space. */
+  words: string;
+  digits: string;
+}
+
+export const listed = (contact: Contact): Listed => ({
+  contact,
+  words: ` ${fold(contact.name)}`,
+  digits: contact.phones.map(({ number }) => number.replace(/\D/g, '')).join(' '),
+});
+
+interface ContactPickerProps {
+  entries: readonly Listed[];
+  selected: ReadonlySet<string>;
+  onChange: (selected: ReadonlySet<string>) => void;
+}
+
+export function ContactPicker({ entries, selected, onChange }: ContactPickerProps): ReactNode {
+  const t = useText(importText);
+  const picker = useText(pickerText);
+  const format = useFormat();
+  const list = useRef<LegendListRef>(null);
+  const [text, setText] = useState('');
+
+  const shown = useMemo(() => {
+    const typed = fold(text)
+      .split(' ')
+      .map((word) => ({ start: ` ${word}`, dialled: word.replace(/^0+(?=\d)/, '') }));
+    return entries
+      .filter(({ words, digits }) =>
+        typed.every(({ start, dialled }) => words.includes(start) || digits.includes(dialled)),
+      )
+      .map(({ contact }) => contact);
+  }, [entries, text]);
+
+  function search(typed: string): void {
+    setText(typed);
+    void list.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  function select(contacts: readonly Contact[], checked: boolean): void {
+    const next = new Set(selected);
+    for (const { contactRef } of contacts) next[checked ? 'add' : 'delete'](contactRef);
+    onChange(next);
+  }
+
+  return (
+    <>
+      <Column inset>
+        <SearchField label={picker('searchClients')} value={text} onChangeText={search} />
+      </Column>
+      {shown.length === 0 ? (
+        <Row title={picker('nothingFound')} tone="muted" />
+      ) : (
+        <CheckRow
+          title={t('selectAll')}
+          value={format.number(shown.length)}
+          checked={shown.every(({ contactRef }) => selected.has(contactRef))}
+          onChange={(checked) => select(shown, checked)}
+        />
+      )}
+      <LegendList
+        ref={list}
+        data={shown}
+        extraData={selected}
+        keyExtractor={({ contactRef }) => contactRef}
+        renderItem={({ item }) => (
+          <CheckRow
+            title={item.name || t('unnamed')}
+            detail={reachable(item.phones)[0]?.number ?? t('noNumber')}
+            checked={selected.has(item.contactRef)}
+            onChange={(checked) => select([item], checked)}
+          />
+        )}
+        recycleItems
+        estimatedItemSize={59}
+        drawDistance={120}
+        maintainVisibleContentPosition={false}
+        keyboardShouldPersistTaps="handled"
+        style={{ flex: 1 }}
+      />
+    </>
+  );
+}

@@ -1,0 +1,105 @@
+import { LegendList } from '@legendapp/list/react-native';
+import { useLocalSearchParams } from 'expo-router';
+import Merge from 'lucide-react-native/icons/merge';
+import type { ReactNode } from 'react';
+import { readProfile } from '../../book/habits';
+import { findTwins, mergeClients } from '../../book/merge';
+import type { Identity, Twins } from '../../domain/merge';
+import { mergeText } from '../../i18n/text/merge';
+import { useText } from '../../i18n/use-text';
+import { ask } from '../../ui/ask';
+import { Button } from '../../ui/button';
+import { Section } from '../../ui/layout';
+import { Row } from '../../ui/row';
+import { FLOATING_CLEARANCE, goBack, Screen } from '../../ui/screen';
+import { Empty } from '../../ui/states';
+import { showToast } from '../../ui/toast';
+import { useBook, useRead } from '../shared/book';
+import { ClientSheet } from '../shared/client-search';
+import { useCountry } from '../shared/country';
+import { dotted } from '../shared/naming';
+import { useWrite } from '../shared/write';
+import { MergeSheet } from './merge-sheet';
+
+/** With an `id`, it merges into that client and returns to their profile. */
+export function MergeScreen(): ReactNode {
+  const t = useText(mergeText);
+  const book = useBook();
+  const write = useWrite();
+  const { show } = useCountry();
+  const { id: opened } = useLocalSearchParams<{ id?: string }>();
+  const twins = useRead(findTwins)?.filter(
+    ({ pair }) => !opened || pair.some(({ id }) => id === opened),
+  );
+
+  async function merge(first: string, second: string): Promise<void> {
+    const [id, otherId] = second === opened ? [second, first] : [first, second];
+    const client = await book.read(readProfile, id);
+    const other = await book.read(readProfile, otherId);
+    const identity =
+      client &&
+      other &&
+      (await ask<Identity>((answer) => <MergeSheet pair={[client, other]} onAnswer={answer} />));
+    if (!identity) return;
+    const done = t('merged', { name: identity.name });
+    if ((await write(mergeClients, { id, otherId, ...identity }, { done })) && opened) goBack();
+  }
+
+  const pickClient = (title: string, taken?: string): Promise<string | null> =>
+    ask<string>((answer) => (
+      <ClientSheet
+        title={title}
+        onClose={() => answer(null)}
+        onPick={({ id }) =>
+          id === taken ? showToast({ text: t('sameRecord'), failed: true }) : answer(id)
+        }
+      />
+    ));
+
+  async function choose(): Promise<void> {
+    const first = opened ?? (await pickClient(t('firstRecord')));
+    const second = first && (await pickClient(t('chooseOther'), first));
+    if (first && second) await merge(first, second);
+  }
+
+  const row = ({
+    item: {
+      pair: [a, b],
+      shared,
+    },
+  }: {
+    item: Twins;
+  }): ReactNode => (
+    <Row
+      title={`${a.name} + ${b.name}`}
+      detail={dotted(t(shared), show(a.phone), shared === 'sameName' && show(b.phone))}
+      onPress={() => merge(a.id, b.id)}
+    />
+  );
+
+  return (
+    <Screen
+      title={t('title')}
+      scroll={false}
+      footer={
+        <Button kind="primary" label={t(opened ? 'chooseOther' : 'chooseTwo')} onPress={choose} />
+      }
+    >
+      {twins?.length === 0 && (
+        <Empty icon={Merge} title={t('noneLikely')} detail={t('noneLikelyHint')} />
+      )}
+      {!!twins?.length && (
+        <LegendList
+          data={twins}
+          keyExtractor={({ pair }) => pair[1].id}
+          renderItem={row}
+          recycleItems
+          estimatedItemSize={59}
+          ListHeaderComponent={<Section title={t('likely')}>{null}</Section>}
+          style={{ flex: 1 }}
+          contentContainerStyle={{ paddingBottom: FLOATING_CLEARANCE }}
+        />
+      )}
+    </Screen>
+  );
+}
