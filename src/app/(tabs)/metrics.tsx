@@ -1,10 +1,1 @@
-import type { ReactNode } from 'react';
-import { Screen } from '../../ui/screen';
-
-export default function Tab(): ReactNode {
-  return (
-    <Screen tab title="metrics">
-      {null}
-    </Screen>
-  );
-}
+export { MetricsScreen as default } from '../../screens/metrics/metrics-screen';

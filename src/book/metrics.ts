@@ -1,0 +1,119 @@
+import type { Money } from '../domain/money';
+import { bucketsOf, includesDay, matchingDay, shifted, type Period } from '../domain/periods';
+import { DAY, dayOf, type DayRange } from '../domain/time';
+import { DONE_IN_SCOPE, scopeParams, type Scope } from './scope';
+import { readSettings } from './shop';
+import type { Tx } from './tx';
+import { countUnmarked } from './unmarked';
+
+interface Sum {
+  count: number;
+  revenue: Money;
+}
+
+export interface Bucket extends DayRange {
+  /** Null for one that is still ahead. */
+  revenue: Money | null;
+}
+
+interface Ranked extends Sum {
+  id: string;
+  name: string;
+}
+
+export interface Comparison {
+  revenue: Money;
+  previous: Period & Sum;
+}
+
+/** Compared with the whole period before. */
+export interface Metrics extends Sum, Comparison {
+  scope: Scope & Period;
+  /** While the period runs: its days up to today, compared with the same days of the one before. */
+  soFar: Comparison | null;
+  buckets: Bucket[];
+  services: Ranked[];
+  clients: Ranked[];
+  unmarked: number;
+}
+
+const TOP = 5;
+
+type Summed<Ranges> = { [Index in keyof Ranges]: Ranges[Index] & Sum };
+
+/** Each range is its own walk along the index, which spares the sort that grouping would need. */
+async function sumEach<const Ranges extends readonly DayRange[]>(
+  tx: Tx,
+  ranges: Ranges,
+  barberId: string | null,
+): Promise<Summed<Ranges>> {
+  const rows = await tx.all<{ sum: string }>(
+    `SELECT (SELECT json_set(value, '$.count', count(*), '$.revenue', coalesce(sum(totalPrice), 0))
+       FROM appointments
+       WHERE start >= (value ->> 'from') * ${DAY} AND start < (value ->> 'to' + 1) * ${DAY}
+         AND status = 'done' AND (?2 IS NULL OR barberId = ?2)) AS sum
+     FROM json_each(?1) ORDER BY key`,
+    [JSON.stringify(ranges), barberId],
+  );
+  return rows.map(({ sum }) => JSON.parse(sum)) as Summed<Ranges>;
+}
+
+const topServices = (tx: Tx, scope: Scope): Promise<Ranked[]> =>
+  tx.all(
+    `SELECT id, name, count, revenue FROM (
+       SELECT serviceId, count(*) AS count, sum(price) AS revenue
+       FROM appointments JOIN lines ON appointmentId = id WHERE ${DONE_IN_SCOPE} GROUP BY serviceId)
+     JOIN services ON id = serviceId ORDER BY count DESC, revenue DESC, name LIMIT ${TOP}`,
+    scopeParams(scope),
+  );
+
+const topClients = (tx: Tx, scope: Scope): Promise<Ranked[]> =>
+  tx.all(
+    `SELECT id, name, count, revenue FROM (
+       SELECT clientId, count(*) AS count, sum(totalPrice) AS revenue
+       FROM appointments INDEXED BY appointmentsByStart
+       WHERE ${DONE_IN_SCOPE} AND clientId IS NOT NULL GROUP BY clientId
+       HAVING clientId NOT IN (SELECT id FROM clients WHERE deleted)
+       ORDER BY revenue DESC, count DESC, clientId LIMIT ${TOP})
+     JOIN clients ON id = clientId ORDER BY revenue DESC, count DESC, folded`,
+    scopeParams(scope),
+  );
+
+async function compareSoFar(tx: Tx, scope: Scope & Period): Promise<Comparison> {
+  const upToToday = (periodsOn: number): Period => ({
+    unit: null,
+    from: matchingDay(scope, scope.from, periodsOn),
+    to: matchingDay(scope, dayOf(tx.now), periodsOn),
+  });
+  const [{ revenue }, previous] = await sumEach(tx, [upToToday(0), upToToday(-1)], scope.barberId);
+  return { revenue, previous };
+}
+
+/** Revenue and rankings. Only done appointments count, each on the day it starts. */
+export async function readMetrics(tx: Tx, scope: Scope & Period): Promise<Metrics> {
+  const today = dayOf(tx.now);
+  const before = shifted(scope, -1);
+  const { weekStart } = await readSettings(tx);
+  const [previous, ...buckets] = await sumEach(
+    tx,
+    [before, ...bucketsOf(scope, weekStart)],
+    scope.barberId,
+  );
+  // An appointment can be marked done ahead of its day, and the chart must still add up to the total.
+  const lastDrawn = Math.max(today, ...buckets.map(({ from, count }) => (count ? from : today)));
+  return {
+    scope,
+    count: buckets.reduce((sum, { count }) => sum + count, 0),
+    revenue: buckets.reduce((sum, { revenue }) => sum + revenue, 0),
+    previous,
+    soFar: includesDay(scope, today) ? await compareSoFar(tx, scope) : null,
+    buckets: buckets.map(({ from, to, revenue }) => ({
+      from,
+      to,
+      revenue: from <= lastDrawn ? revenue : null,
+    })),
+    services: await topServices(tx, scope),
+    clients: await topClients(tx, scope),
+    unmarked: await countUnmarked(tx, scope),
+  };
+}

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { readAttendance } from '../../book/attendance';
+import type { Metrics } from '../../book/metrics';
+import { metricsText } from '../../i18n/text/metrics';
+import { useText } from '../../i18n/use-text';
+import { Column, Rule, Section, SideBySide } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { useRead } from '../shared/book';
+import { useToday } from '../shared/clock';
+import { useFormat } from '../shared/shop';
+import { useWording } from './wording';
+
+function Figure({ label, value, detail }: Record<'label' | 'value' | 'detail', string>): ReactNode {
+  return (
+    <Column accessible>
+      <Text variant="caption">{label}</Text>
+      <Text variant="title">{value}</Text>
+      <Text variant="caption" tone="muted">
+        {detail}
+      </Text>
+    </Column>
+  );
+}
+
+/** Read only once the main figures have arrived, so that it never holds them up. */
+export function CloserLook({ metrics, live }: { metrics: Metrics; live: boolean }): ReactNode {
+  const t = useText(metricsText);
+  const { money, number } = useFormat();
+  const { share, counted } = useWording();
+  const attendance = useRead(
+    readAttendance,
+    { ...metrics.scope, today: useToday() },
+    { enabled: live },
+  );
+  if (!attendance) return null;
+
+  const { noShows, bookedMin, openMin, newClients, returningClients } = attendance;
+  const expected = metrics.count + noShows;
+  const hours = (minutes: number): string => `${number(Math.round(minutes / 6) / 10)}\u00a0h`;
+  return (
+    <Section title={t('closerLook')} inset>
+      <SideBySide>
+        <Figure
+          label={t('averageTicket')}
+          value={money(Math.round(metrics.revenue / metrics.count))}
+          detail={t('withoutTips')}
+        />
+        <Figure
+          label={t('noShowRate')}
+          value={share(noShows, expected)}
+          detail={t('partOf', { part: number(noShows), whole: number(expected) })}
+        />
+      </SideBySide>
+      <Rule />
+      <SideBySide>
+        <Figure
+          label={t('hoursBooked')}
+          value={share(bookedMin, openMin)}
+          detail={t('partOf', { part: hours(bookedMin), whole: hours(openMin) })}
+        />
+        <Figure
+          label={t('newClients')}
+          value={number(newClients)}
+          detail={counted('returningCount', returningClients)}
+        />
+      </SideBySide>
+    </Section>
+  );
+}
