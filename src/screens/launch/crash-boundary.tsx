@@ -1,18 +1,20 @@
 import { Component, type ReactNode } from 'react';
 import { Recovery } from './recovery';
 
-export class CrashBoundary extends Component<{ children: ReactNode }, { crashed: boolean }> {
-  override state = { crashed: false };
+interface State {
+  crash: { error: unknown } | null;
+}
 
-  static getDerivedStateFromError(): { crashed: boolean } {
-    return { crashed: true };
+export class CrashBoundary extends Component<{ children: ReactNode }, State> {
+  override state: State = { crash: null };
+
+  static getDerivedStateFromError(error: unknown): State {
+    return { crash: { error } };
   }
 
   override render(): ReactNode {
-    return this.state.crashed ? (
-      <Recovery onRetry={() => this.setState({ crashed: false })} />
-    ) : (
-      this.props.children
-    );
+    const { crash } = this.state;
+    if (!crash) return this.props.children;
+    return <Recovery error={crash.error} onRetry={() => this.setState({ crash: null })} />;
   }
 }

@@ -1,0 +1,110 @@
+import { readFileSync } from 'node:fs';
+import { plainBackup } from '../test/backup';
+import { dumpBook } from '../test/dump';
+import { App } from './app';
+import { expect, test } from './fixtures';
+
+const dump = (app: App) => dumpBook({ all: app.sql });
+
+async function openBackup(app: App) {
+  await app.tab('Settings');
+  await app.tap(/^Backup/);
+}
+
+async function chooseFile(app: App, content: string, button = 'Restore backup') {
+  const chooser = app.page.waitForEvent('filechooser');
+  await app.tap(button);
+  const file = { name: 'DOC-0001.bin', mimeType: 'image/png', buffer: Buffer.from(content) };
+  await (await chooser).setFiles(file);
+}
+
+async function replaceAll(app: App) {
+  await app.tap('Replace all data');
+  await expect(app.text('Book restored')).toBeVisible({ timeout: 60_000 });
+}
+
+const withAna = (shop) => shop.appointment('10:00', { client: { name: 'Ana' } });
+
+test('check 11: an export restored on a cleared app returns every record', async ({ app }) => {
+  await app.openSample();
+  const before = await dump(app);
+  await openBackup(app);
+  const download = app.page.waitForEvent('download');
+  await app.tap('Export backup');
+  expect((await download).suggestedFilename()).toBe('agenda-backup-2027-01-14.json');
+  const content = readFileSync(await (await download).path(), 'utf8');
+  await app.tap('Back');
+  await expect(app.text(/^Last export: Today, 08:0\d$/)).toBeVisible();
+
+  await app.tap('Dev panel');
+  await Promise.all([app.page.waitForEvent('load'), app.tap('Clear the app')]);
+  await app.restart();
+  await app.tap('Skip');
+  await openBackup(app);
+  await chooseFile(app, content);
+  await expect(
+    app.control(`Appointments. Now: 0. After: ${before.appointments.length}.`, 'group'),
+  ).toBeVisible({ timeout: 60_000 });
+  await Promise.all([
+    expect(app.control(/^Restoring/, 'progressbar')).toBeVisible(),
+    replaceAll(app),
+  ]);
+  expect(JSON.stringify(await dump(app)) === JSON.stringify(before)).toBe(true);
+});
+
+test('on the free tier a bad file is explained, a good one restored, and the restore taken back', async ({
+  app,
+}) => {
+  await app.openWith(withAna);
+  const before = await dump(app);
+  await openBackup(app);
+  await app.tap('Export backup');
+  await expect(app.control('Start 7-day free trial')).toBeVisible();
+  await app.tap('Back');
+
+  await chooseFile(app, JSON.stringify({ ...plainBackup(), clients: [] }));
+  await expect(app.text('This file is not a valid backup')).toBeVisible();
+  await expect(app.text(/not in the file \(appointments #1, clientId: "c1"\)/)).toBeVisible();
+  expect(await dump(app)).toEqual(before);
+
+  await chooseFile(app, JSON.stringify(plainBackup()), 'Choose another file');
+  await replaceAll(app);
+  await app.tap('Back');
+  await app.tab('Agenda');
+  await expect(app.text('João Peña')).toBeVisible();
+
+  await app.restart();
+  await openBackup(app);
+  await app.tap(/Before a restore$/);
+  await replaceAll(app);
+  expect(await dump(app)).toEqual(before);
+});
+
+test('a damaged book offers the daily copy', async ({ app }) => {
+  await app.openWith(withAna);
+  await openBackup(app);
+  await expect(app.text('Daily copy')).toBeVisible();
+  await app.sql(
+    `UPDATE sqlite_dbpage SET data = zeroblob(length(data))
+     WHERE pgno IN (SELECT rootpage FROM sqlite_schema WHERE tbl_name = 'appointments')`,
+  );
+  // React logs the failed read that the recovery screen then explains.
+  app.page.removeAllListeners('console');
+  await app.page.goto('/');
+  await expect(app.text(/good copy from Thursday,? 14 January at 08:0\d/)).toBeVisible();
+  await app.tap('Open that copy');
+  await expect(app.text('Ana')).toBeVisible();
+  expect(await app.sql('PRAGMA integrity_check')).toEqual([{ integrity_check: 'ok' }]);
+});
+
+test('a second tab says that the book is open elsewhere, and opens once it is not', async ({
+  app,
+}) => {
+  await app.openWith(withAna);
+  const second = new App(await app.page.context().newPage());
+  await second.page.goto('/');
+  await expect(second.text('Your book is open in another tab')).toBeVisible();
+  await app.page.close();
+  await second.tap('Try again');
+  await expect(second.text('Ana')).toBeVisible();
+});
