@@ -6,7 +6,8 @@ export interface Gap extends Span {
   barberId: string;
 }
 
-const ROUND_TO_MIN = 5;
+// A gap that has already begun is offered from the next quarter hour.
+const ROUND_TO_MIN = 15;
 
 /** Free stretches still ahead that are long enough to sell, in order. */
 export function gapsIn(days: readonly Availability[], now: WallTime, usableMin: number): Gap[] {

@@ -93,6 +93,9 @@ function TimeSheet({
   );
 }
 
+export const pickTime = (props: TimeProps): Promise<TimeOfDay | null> =>
+  ask<TimeOfDay>((answer) => <TimeSheet {...props} onAnswer={answer} />);
+
 /** Shows a time of day, and opens the picker to change it. */
 export function TimeChip({
   onChange,
@@ -100,7 +103,7 @@ export function TimeChip({
 }: TimeProps & { onChange: (time: TimeOfDay) => void }): ReactNode {
   const shown = useFormat().time(props.value);
   async function pick(): Promise<void> {
-    const time = await ask<TimeOfDay>((answer) => <TimeSheet {...props} onAnswer={answer} />);
+    const time = await pickTime(props);
     if (time !== null) onChange(time);
   }
   return <Chip icon={Clock} label={shown} spoken={`${props.label}: ${shown}`} onPress={pick} />;
