@@ -1,5 +1,5 @@
 import { expect, test } from './fixtures';
-import { agendaRows, pickTime } from './steps';
+import { pickTime } from './steps';
 
 const lastOutside = async (app) => (await app.outside()).at(-1);
 
@@ -33,7 +33,7 @@ test('due back: messaging, snoozing and booking each take a regular off the list
     .toMatchObject({
       url: expect.stringContaining('whatsapp://send?phone=13145550105&'),
       text: expect.stringMatching(
-        /^Hi Emeka Ellis, it’s Corner Chair Barbers\..*\n.* with \w+:\n(\w{3} \d+: \d\d:\d\d\n){3}Reply/,
+        /^Hi Emeka Ellis, it’s Corner Chair Barbers\..*\n\n.* Skin fade \+ Beard with Carlos:\n(\w{3} \d+: \d\d:\d\d\n){3}\nReply/,
       ),
     });
   await expect.poll(first).toBe('Pedro Ellis');
@@ -60,18 +60,45 @@ test('waitlist: someone added on a full day is offered a cancelled time, and boo
   app,
 }) => {
   await app.openSample();
-  await app.tap(/^Friday,? 15 January/, 'radio');
+  await app.tap(/^Friday,? 15 January/);
   await expect(app.control('Day sheet')).toBeAttached();
   await expect(app.control(/waitlist|waiting/i)).toHaveCount(0);
   await showBarber(app, 'Marco');
   await app.tap('Add to waitlist');
-  await app.page.getByRole('searchbox').fill('emeka ellis');
-  await app.tap(/^Emeka Ellis/);
+  await app.type('Search by name or phone', 'pedro ellis');
+  await app.tap(/^Pedro Ellis/);
+  await expect(app.control('Skin fade', 'checkbox')).toBeChecked();
   await app.tap('Afternoon', 'radio');
   await app.tap('Save');
   await expect(app.control('1 waiting')).toBeAttached();
   await expect(app.text(/now fits/)).toHaveCount(0);
-  console.log(await agendaRows(app), await app.sql('SELECT * FROM waitlist'));
+
+  async function cancelAtTwo() {
+    await app.tap(/^14:00–14:45 · Lucas Ali .* Booked$/);
+    await app.tap('Cancel appointment');
+    await app.tap('Back');
+    await expect(app.text('Pedro Ellis is waiting and now fits: Tomorrow, 14:00')).toBeVisible();
+  }
+  await cancelAtTwo();
+  await app.tap('Dismiss');
+  await expect(app.text(/now fits/)).toHaveCount(0);
+  await app.tap(/^14:00–14:45 · Lucas Ali/);
+  await app.tap('Mark as booked again');
+  await app.tap('Back');
+  await cancelAtTwo();
+
+  await app.tap('Message Pedro Ellis');
+  await expect
+    .poll(() => lastOutside(app))
+    .toMatchObject({
+      url: expect.stringContaining('phone=12035550104&'),
+      text: 'Hi Pedro Ellis, a time has come free at Corner Chair Barbers:\nFri 15: 14:00\nWould you like it?',
+    });
+  await app.tap('Book Pedro Ellis: Tomorrow, 14:00');
+  await app.tap('Save');
+  await expect(app.control(/^14:00–14:45 · Pedro Ellis · Skin fade · Marco/)).toBeVisible();
+  await expect(app.text(/now fits/)).toHaveCount(0);
+  expect(await app.sql('SELECT * FROM waitlist')).toEqual([]);
 });
 
 test('waitlist: a new client joins from a clash, and the entry ends with its morning', async ({
@@ -79,7 +106,7 @@ test('waitlist: a new client joins from a clash, and the entry ends with its mor
 }) => {
   await app.openSample();
   await app.tap('New appointment');
-  await app.page.getByRole('searchbox').fill('Zadie Quill');
+  await app.type(/client/i, 'Zadie Quill');
   await app.tap('Add “Zadie Quill” as a new client');
   await app.tap('Cut', 'checkbox');
   await pickTime(app, 'Time', '10:00');
@@ -91,6 +118,11 @@ test('waitlist: a new client joins from a clash, and the entry ends with its mor
   await expect(app.text('Zadie Quill is on the waitlist')).toBeVisible();
   await expect(app.control('1 waiting')).toBeAttached();
   await expect(app.text(/now fits/)).toHaveCount(0);
+
+  await app.tap('1 waiting');
+  await expect(app.control(/^Zadie Quill Today · Morning Cut · Marco$/)).toBeVisible();
+  await app.waitUntil('12:01');
+  await expect(app.text('Nobody is waiting')).toBeVisible();
 });
 
 test('day sheet: a barber gets their day or week, with no phones or notes', async ({ app }) => {

@@ -10,9 +10,10 @@ import { outsideHours } from './availability';
 import { removeBarber } from './barbers';
 import { findClashes } from './clashes';
 import { deleteClient } from './clients';
-import { countDueBack, listDueBack, readInvitation, snoozeClient } from './due-back';
+import { countDueBack, listDueBack, markMessaged, readInvitation, snoozeClient } from './due-back';
 import { saveException } from './exceptions';
 import { clientHabits } from './habits';
+import { saveWait } from './waitlist';
 
 const TODAY = day('2027-01-14');
 
@@ -96,10 +97,23 @@ describe('who is due back', () => {
   });
 
   test('someone just messaged is left alone for two weeks', async () => {
-    await regular('Ana', [30, 51, 72]);
-    await shop.sql(`UPDATE clients SET lastMessagedAt = '2027-01-01T08:00:00.000Z'`);
+    await shop.run(markMessaged, await regular('Ana', [30, 51, 72]));
+    shop.system.resumeAt('2027-01-28T07:59');
+    expect(await names(TODAY + 14)).toEqual([]);
+    shop.system.resumeAt('2027-01-28T08:01');
+    expect(await names(TODAY + 14)).toEqual(['Ana']);
+  });
+
+  test('someone on the waitlist has already asked', async () => {
+    const client = await regular('Ana', [30, 51, 72]);
+    await shop.run(saveWait, {
+      client,
+      barberId: null,
+      serviceIds: [],
+      days: [TODAY],
+      partOfDay: 'any',
+    });
     expect(await names()).toEqual([]);
-    shop.system.resumeAt('2027-01-15T08:01');
     expect(await names(TODAY + 1)).toEqual(['Ana']);
   });
 });
@@ -112,7 +126,7 @@ describe('the times offered', () => {
     const thursdays = await regular('Ana', [28, 49, 70]);
     expect(await offered(thursdays)).toEqual([
       '2027-01-15T10:00',
-      '2027-01-20T10:00',
+      '2027-01-16T10:00',
       '2027-01-21T10:00',
     ]);
   });

@@ -33,6 +33,7 @@ const CANDIDATES = `
       ORDER BY start DESC LIMIT 1)
   WHERE c.rowid < ?3 AND deleted = 0 AND rating <> 'problematic' AND last.start < ?1
     AND coalesce(snoozedUntil, 0) * ${DAY} <= ?1 AND coalesce(lastMessagedAt, '') < ?2
+    AND c.id NOT IN (SELECT clientId FROM waitlist w, json_each(w.days) WHERE value * ${DAY} >= ?1)
   ORDER BY c.rowid DESC LIMIT ?4`;
 
 type Candidate = Omit<ClientSummary, 'deleted'> &
@@ -99,3 +100,6 @@ export async function readInvitation(tx: Tx, clientId: string): Promise<Invitati
 
 export const snoozeClient = (tx: Tx, { id, until }: { id: string; until: Day }): Promise<void> =>
   update(tx, 'clients', id, { snoozedUntil: until });
+
+export const markMessaged = (tx: Tx, id: string): Promise<void> =>
+  update(tx, 'clients', id, { lastMessagedAt: tx.stamp });

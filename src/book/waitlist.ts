@@ -4,14 +4,22 @@ import { linesFor } from '../domain/lines';
 import type { ClientSummary } from '../domain/model';
 import { Refusal } from '../domain/refusal';
 import { valid, type ClientInput } from '../domain/schemas';
-import { merge, subtract, type Span } from '../domain/spans';
+import { merge, type Span } from '../domain/spans';
 import type { Day } from '../domain/time';
-import { daysLeft, openingsFor, unseen, wantSchema, type Want } from '../domain/waitlist';
+import {
+  daysLeft,
+  matchOf,
+  openingsFor,
+  stillOpen,
+  wantSchema,
+  type Match,
+  type Want,
+} from '../domain/waitlist';
 import { readAvailability } from './availability';
 import { addClient } from './clients';
 import { readDeviceFact, saveDeviceFact } from './device-facts';
 import { insert, LIST, update, type Stored } from './rows';
-import { readShop } from './shop';
+import { readSettings, readShop } from './shop';
 import type { Tx } from './tx';
 
 interface Wait extends Want {
@@ -19,9 +27,7 @@ interface Wait extends Want {
   client: ClientSummary;
 }
 
-export interface Waiting extends Wait {
-  openings: Gap[];
-}
+export type Waiting = Wait & Match;
 
 /** Those still waiting, first come first. Someone whose barber has left now waits for any. */
 async function currentWaits(tx: Tx): Promise<Wait[]> {
@@ -48,7 +54,6 @@ async function withOpenings<Own extends Want>(
   tx: Tx,
   wants: readonly Own[],
 ): Promise<(Own & { openings: Gap[] })[]> {
-  if (wants.length === 0) return [];
   const { settings, services } = await readShop(tx);
   const runs = merge(
     wants.flatMap(({ days }) => days.map((day) => ({ start: day, end: day + 1 }))),
@@ -67,46 +72,37 @@ async function withOpenings<Own extends Want>(
   }));
 }
 
-export const readWaitlist = async (tx: Tx): Promise<Waiting[]> =>
-  withOpenings(tx, await currentWaits(tx));
-
 export const findOpenings = async (tx: Tx, want: Want): Promise<Gap[]> =>
   (await withOpenings(tx, [want])).flatMap(({ openings }) => openings);
 
-/** By entry, the openings that the owner already knows of. */
-type Seen = Record<string, Span[] | undefined>;
-
+// A fact about this phone, so that closing the notice leaves a cancellation's Undo on offer.
 const SEEN = 'waitlistSeen';
 
-export const readSeenOpenings = async (tx: Tx): Promise<Seen> =>
-  (await readDeviceFact<Seen>(tx, SEEN)) ?? {};
-
-type Openings = Pick<Waiting, 'id' | 'openings'>;
-
-/** A fact about this phone, so that closing the notice leaves a cancellation's Undo on offer. */
-async function saveSeen(tx: Tx, changes: [id: string, seen: Span[]][]): Promise<void> {
-  const seen = { ...(await readSeenOpenings(tx)), ...Object.fromEntries(changes) };
-  const kept = await tx.all<{ id: string }>('SELECT id FROM waitlist');
-  const value = Object.fromEntries(kept.map(({ id }) => [id, seen[id]]));
-  await saveDeviceFact(tx, { key: SEEN, value });
+/** Each entry with its openings, and those that the owner already knows of. */
+async function survey(tx: Tx): Promise<(Wait & { openings: Gap[]; seen: Span[] })[]> {
+  const waits = await currentWaits(tx);
+  if (waits.length === 0) return [];
+  const seen = await readDeviceFact<Record<string, Span[]>>(tx, SEEN);
+  return (await withOpenings(tx, waits)).map((wait) => ({ ...wait, seen: seen?.[wait.id] ?? [] }));
 }
 
-export const markOpeningsSeen = (tx: Tx, entries: readonly Openings[]): Promise<void> =>
-  saveSeen(
-    tx,
-    entries.map(({ id, openings }) => [id, merge(openings)]),
-  );
+export async function readWaitlist(tx: Tx): Promise<Waiting[]> {
+  const waits = await survey(tx);
+  if (waits.length === 0) return [];
+  const { slotStepMin } = await readSettings(tx);
+  return waits.map(({ openings, seen, ...wait }) => ({
+    ...wait,
+    ...matchOf(openings, seen, slotStepMin),
+  }));
+}
 
-/** A known opening that has since been taken is news again if it comes free once more. */
-export async function forgetTakenOpenings(tx: Tx): Promise<void> {
-  const seen = await readSeenOpenings(tx);
-  await saveSeen(
-    tx,
-    (await readWaitlist(tx)).map(({ id, openings }) => [
-      id,
-      subtract(merge(openings), unseen(openings, seen[id])),
-    ]),
-  );
+/** Other entries forget what has since been taken, so that it is news if it comes free again. */
+export async function markOpeningsSeen(tx: Tx, ids: readonly string[]): Promise<void> {
+  const entries = (await survey(tx)).map(({ id, openings, seen }) => [
+    id,
+    ids.includes(id) ? merge(openings) : stillOpen(seen, openings),
+  ]);
+  await saveDeviceFact(tx, { key: SEEN, value: Object.fromEntries(entries) });
 }
 
 export interface WaitInput extends Want {
@@ -134,7 +130,7 @@ export async function saveWait(tx: Tx, { id, client, ...input }: WaitInput): Pro
     : update(tx, 'waitlist', savedId, want));
   const current = (await currentWaits(tx)).map((wait) => wait.id);
   await tx.run(`DELETE FROM waitlist WHERE id NOT IN ${LIST}`, [JSON.stringify(current)]);
-  await markOpeningsSeen(tx, [{ id: entryId, openings: await findOpenings(tx, want) }]);
+  await markOpeningsSeen(tx, [entryId]);
 }
 
 export async function removeWait(tx: Tx, id: string): Promise<void> {

@@ -25,9 +25,9 @@ export function latenessOf(visitDays: readonly Day[], lastDay: Day, today: Day):
 
 const OFFERED = 3;
 
-// Being one weekday off, or a week later, is about as bad as being an hour off.
+// Being one weekday off, or three days later, is as bad as being an hour off.
 const PER_WEEKDAY_MIN = 60;
-const PER_DAY_MIN = 8;
+const PER_DAY_MIN = 20;
 
 /** Three slots close to the usual weekday and hour, on different days where possible, in order of time. */
 export function slotsNearHabit(

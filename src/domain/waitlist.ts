@@ -7,7 +7,7 @@ import { clip, merge, subtract, type Span } from './spans';
 import { at, DAY, dayFrom, type Day, type TimeOfDay, type WallTime } from './time';
 
 export const PARTS_OF_DAY = ['any', 'morning', 'afternoon', 'evening'] as const;
-export type PartOfDay = (typeof PARTS_OF_DAY)[number];
+type PartOfDay = (typeof PARTS_OF_DAY)[number];
 
 const NOON = 12 * 60;
 const EVENING = 17 * 60;
@@ -85,10 +85,6 @@ export function openingsFor(availability: readonly Availability[], fit: Fit): Ga
     });
 }
 
-/** The openings that have come free since the owner last saw what was on offer. */
-export const unseen = (openings: readonly Gap[], seen: readonly Span[] = []): Gap[] =>
-  openings.flatMap((opening) => subtract([opening], seen).map((span) => ({ ...opening, ...span })));
-
 export type Offer = Pick<Slot, 'start' | 'barberId'>;
 
 /** The openings' times on the slot step, in order. One too tight for the step gives its own start. */
@@ -102,4 +98,30 @@ export function offersIn(openings: readonly Gap[], stepMin: number): Offer[] {
     }
   }
   return [...offers.values()].sort((a, b) => a.start - b.start);
+}
+
+export const stillOpen = (seen: readonly Span[], openings: readonly Span[]): Span[] =>
+  subtract(seen, subtract(seen, openings));
+
+export interface Match {
+  /** The first few times that have come free or, failing those, that fit at all. */
+  offers: Offer[];
+  /** Time has come free since the owner last saw what was open. */
+  isNews: boolean;
+  /** Some of what they saw has since gone. */
+  outdated: boolean;
+}
+
+const MOST_OFFERS = 6;
+
+export function matchOf(openings: readonly Gap[], seen: readonly Span[], stepMin: number): Match {
+  const news = openings.flatMap((opening) =>
+    subtract([opening], seen).map((span) => ({ ...opening, ...span })),
+  );
+  const isNews = news.length > 0;
+  return {
+    offers: offersIn(isNews ? news : openings, stepMin).slice(0, MOST_OFFERS),
+    isNews,
+    outdated: subtract(seen, openings).length > 0,
+  };
 }

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { markOpeningsSeen, type Waiting } from '../../book/waitlist';
 import { dayOf, isoDay } from '../../domain/time';
 import { isFull } from '../../domain/waitlist';
@@ -13,10 +13,11 @@ import { Chip, ChipWrap } from '../../ui/chip';
 import { Column, Inline } from '../../ui/layout';
 import { Notice } from '../../ui/states';
 import { space } from '../../ui/theme';
+import { useBook } from '../shared/book';
 import { useNow } from '../shared/clock';
 import { bookOffer, useOfferLabel } from '../shared/offers';
 import { useShop } from '../shared/shop';
-import { useMatches, useMessageMatch, useWaitlist } from '../shared/waiting';
+import { useMessageWaiting, useWaitlist } from '../shared/waiting';
 import { useAddToWaitlist } from '../shared/waitlist-offer';
 import { useWrite } from '../shared/write';
 import { useDay, type DayProps } from './use-day';
@@ -45,15 +46,27 @@ export function WaitlistChip({ day, barberId }: DayProps): ReactNode {
   );
 }
 
-function News({ waitlist }: { waitlist: Waiting[] }): ReactNode {
+/** Says who fits time that has come free, on whichever day. */
+export function WaitlistNotice(): ReactNode {
+  const book = useBook();
+  const waitlist = useWaitlist() ?? [];
+  const [first, ...others] = waitlist.filter(({ isNews }) => isNews);
+  const outdated = waitlist.some((entry) => entry.outdated);
+  useEffect(() => {
+    // A failure here loses nothing that the owner entered, so it is not worth a message.
+    if (outdated) book.write(markOpeningsSeen, []).catch(() => undefined);
+  }, [book, outdated]);
+  return first && <News first={first} others={others} />;
+}
+
+function News({ first, others }: { first: Waiting; others: Waiting[] }): ReactNode {
   const t = useText(waitlistText);
   const write = useWrite();
-  const message = useMessageMatch();
+  const message = useMessageWaiting();
   const offerLabel = useOfferLabel();
-  const [first, ...others] = useMatches(waitlist).filter(({ isNews }) => isNews);
-
-  const offer = first?.offers[0];
-  if (!first || !offer) return null;
+  const [offer] = first.offers;
+  if (!offer) return null;
+  const entryIds = [first, ...others].map((entry) => entry.id);
   const { id, name } = first.client;
   return (
     <Column inset role="status" style={{ paddingBottom: space.sm }}>
@@ -73,7 +86,8 @@ function News({ waitlist }: { waitlist: Waiting[] }): ReactNode {
               />
               {others.length > 0 && (
                 <Chip
-                  label={t('moreFit', { number: others.length })}
+                  label={`+${others.length}`}
+                  spoken={t('moreFit', { number: others.length })}
                   onPress={() => router.navigate('/waitlist')}
                 />
               )}
@@ -82,16 +96,10 @@ function News({ waitlist }: { waitlist: Waiting[] }): ReactNode {
           <IconButton
             icon={X}
             label={t('dismiss')}
-            onPress={() => write(markOpeningsSeen, waitlist)}
+            onPress={() => write(markOpeningsSeen, entryIds)}
           />
         </Inline>
       </Notice>
     </Column>
   );
-}
-
-/** Says who fits time that has come free, on whichever day. */
-export function WaitlistNotice(): ReactNode {
-  const waitlist = useWaitlist();
-  return !!waitlist?.length && <News waitlist={waitlist} />;
 }

@@ -17,9 +17,9 @@ import { space, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useBook, useRead } from '../shared/book';
 import { useToday } from '../shared/clock';
-import { useMessageClient } from '../shared/messaging';
 import { dotted } from '../shared/naming';
 import { RatingTag } from '../shared/rating-tag';
+import { useReachOut } from '../shared/reach-out';
 import { useFormat } from '../shared/shop';
 import { useReportFailure } from '../shared/write';
 import { DueSheet } from './due-sheet';
@@ -31,13 +31,18 @@ function DueRow({ due }: { due: DueClient }): ReactNode {
   const format = useFormat();
   const roughly = useRoughSpan();
   const invitationText = useInvitationText();
-  const messageClient = useMessageClient();
+  const reachOut = useReachOut();
   const reportFailure = useReportFailure();
   const { client, daysLate, spent } = due;
 
   async function invite(): Promise<void> {
     const invitation = await book.read(readInvitation, client.id).catch(reportFailure);
-    if (invitation) await messageClient(client, invitationText(client.name, invitation));
+    if (invitation)
+      await reachOut(
+        client,
+        invitationText(client.name, invitation),
+        t('messaged', { name: client.name }),
+      );
   }
 
   return (
@@ -90,7 +95,7 @@ export function DueBackScreen(): ReactNode {
           estimatedItemSize={64}
           maintainVisibleContentPosition={false}
           ListHeaderComponent={
-            <Column inset>
+            <Column inset style={{ paddingBottom: space.sm }}>
               <Text variant="caption" tone="muted">
                 {t('whoIsDue')}
               </Text>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { readInvitation, snoozeClient, type DueClient } from '../../book/due-back';
+import type { Day } from '../../domain/time';
 import { dueBackText } from '../../i18n/text/due-back';
 import { useText } from '../../i18n/use-text';
 import { Button } from '../../ui/button';
@@ -19,7 +20,7 @@ import { useFormat } from '../shared/shop';
 import { useWrite } from '../shared/write';
 import { useInvitationText, useRoughSpan } from './wording';
 
-const SNOOZE_DAYS = [14, 60, 365];
+const SNOOZE_DAYS = [14, 42, 90];
 
 interface DueSheetProps {
   due: DueClient;
@@ -46,7 +47,7 @@ export function DueSheet({ due, onInvite, onClose }: DueSheetProps): ReactNode {
     return action();
   };
 
-  function snooze(until: number): unknown {
+  function snooze(until: Day): unknown {
     const done = t('snoozed', { name, date: format.day(until, 'withYear') });
     return write(snoozeClient, { id, until }, { done });
   }

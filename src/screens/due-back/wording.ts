@@ -29,13 +29,13 @@ export function useInvitationText(): (name: string, invitation: Invitation) => s
     const service = lines.length > 0 ? naming.services(lines) : visit;
     const barber = isTeam && barberById(barberId ?? '')?.name;
     return [
-      greeting,
+      `${greeting}\n`,
       // "Me" is no name to give a client.
       barber && barber !== t('defaultBarberName')
         ? t('freeWith', { service, barber })
         : t('freeFor', { service }),
       offersText(slots),
-      t('pickOne'),
+      `\n${t('pickOne')}`,
     ].join('\n');
   };
 }

@@ -67,9 +67,10 @@ function DayChips({ days, onChange }: { days: Day[]; onChange: (days: Day[]) => 
 function AlreadyFree({ want }: { want: Want }): ReactNode {
   const t = useText(waitlistText);
   const offerLabel = useOfferLabel();
-  const openings = useRead(findOpenings, want, { keepPrevious: true }) ?? [];
-  const [offer] = offersIn(openings, useShop().settings.slotStepMin);
-  return offer && <Notice text={t('alreadyFree', { when: offerLabel(offer) })} />;
+  const openings = useRead(findOpenings, want, { keepPrevious: true });
+  const [offer] = offersIn(openings ?? [], useShop().settings.slotStepMin);
+  const text = offer ? t('alreadyFree', { when: offerLabel(offer) }) : t('stillWaiting');
+  return <Notice text={openings ? text : ''} />;
 }
 
 interface WaitSheetProps {
@@ -115,6 +116,7 @@ export function WaitSheet({ id, client, want, onSaved, onClose }: WaitSheetProps
       onClose={onClose}
       extra={id !== undefined && <Button label={t('remove')} onPress={() => remove(id)} />}
     >
+      <AlreadyFree want={{ serviceIds, days, partOfDay, barberId }} />
       {client.id === undefined && (
         <>
           <Field label={t('newClient')} autoCapitalize="words" {...editor.field('name')} />
@@ -151,7 +153,6 @@ export function WaitSheet({ id, client, want, onSaved, onClose }: WaitSheetProps
           />
         </Labelled>
       )}
-      <AlreadyFree want={{ serviceIds, days, partOfDay, barberId }} />
     </FormSheet>
   );
 }

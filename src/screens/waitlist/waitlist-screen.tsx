@@ -4,6 +4,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import type { Waiting } from '../../book/waitlist';
 import { linesFor } from '../../domain/lines';
 import { parseIsoDay } from '../../domain/time';
 import { waitlistText } from '../../i18n/text/waitlist';
@@ -23,18 +24,18 @@ import { bookOffer, useOfferLabel } from '../shared/offers';
 import { RatingTag } from '../shared/rating-tag';
 import { useShop } from '../shared/shop';
 import { WaitSheet } from '../shared/wait-sheet';
-import { useMatches, useMessageMatch, useWaitlist, type Match } from '../shared/waiting';
+import { useMessageWaiting, useWaitlist } from '../shared/waiting';
 import { useAddToWaitlist } from '../shared/waitlist-offer';
 
 const TIMES_SHOWN = 6;
 
-function Entry({ match }: { match: Match }): ReactNode {
+function Entry({ entry }: { entry: Waiting }): ReactNode {
   const t = useText(waitlistText);
   const naming = useNaming();
-  const message = useMessageMatch();
+  const message = useMessageWaiting();
   const offerLabel = useOfferLabel();
   const { services, isTeam, barberById } = useShop();
-  const { id, client, barberId, serviceIds, days, partOfDay, offers } = match;
+  const { id, client, barberId, serviceIds, days, partOfDay, offers } = entry;
   const { name } = client;
   const edit = (): unknown =>
     openSheet(WaitSheet, { id, client, want: { barberId, serviceIds, days, partOfDay } });
@@ -46,7 +47,9 @@ function Entry({ match }: { match: Match }): ReactNode {
           <Text variant="name">{name}</Text>
           <RatingTag rating={client.rating} />
         </Inline>
-        <Text variant="caption">{dotted(...days.map(naming.day), t(partOfDay))}</Text>
+        <Text variant="caption">
+          {dotted(...days.map(naming.day), partOfDay !== 'any' && t(partOfDay))}
+        </Text>
         <Text variant="caption" tone="muted">
           {dotted(
             naming.services(linesFor(serviceIds, services)),
@@ -60,7 +63,7 @@ function Entry({ match }: { match: Match }): ReactNode {
             icon={MessageCircle}
             label={t('message')}
             spoken={t('messageName', { name })}
-            onPress={() => message(match)}
+            onPress={() => message(entry)}
           />
           {offers.slice(0, TIMES_SHOWN).map((offer) => (
             <Chip
@@ -80,12 +83,12 @@ function Entry({ match }: { match: Match }): ReactNode {
   );
 }
 
-function Group({ title, matches }: { title: string; matches: Match[] }): ReactNode {
-  if (matches.length === 0) return null;
+function Group({ title, entries }: { title: string; entries?: Waiting[] }): ReactNode {
+  if (!entries?.length) return null;
   return (
     <Section title={title}>
-      {matches.map((match) => (
-        <Entry key={match.id} match={match} />
+      {entries.map((entry) => (
+        <Entry key={entry.id} entry={entry} />
       ))}
     </Section>
   );
@@ -98,7 +101,6 @@ export function WaitlistScreen(): ReactNode {
   const params = useLocalSearchParams<{ day?: string; barberId?: string }>();
   const day = Math.max(today, parseIsoDay(params.day ?? '') ?? today);
   const waitlist = useWaitlist();
-  const matches = useMatches(waitlist ?? []);
 
   const footer = (
     <Button
@@ -112,10 +114,10 @@ export function WaitlistScreen(): ReactNode {
       {waitlist?.length === 0 && (
         <Empty icon={ListOrdered} title={t('nobodyWaiting')} detail={t('waitlistHint')} />
       )}
-      <Group title={t('fitsNow')} matches={matches.filter(({ offers }) => offers.length > 0)} />
+      <Group title={t('fitsNow')} entries={waitlist?.filter(({ offers }) => offers.length > 0)} />
       <Group
         title={t('stillWaiting')}
-        matches={matches.filter(({ offers }) => offers.length === 0)}
+        entries={waitlist?.filter(({ offers }) => offers.length === 0)}
       />
     </Screen>
   );
