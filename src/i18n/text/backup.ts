@@ -18,9 +18,9 @@ export const backupText = catalogue('backup', {
   },
   backUp: { en: 'Back up', es: 'Exportar', pt: 'Fazer backup' },
   paidOnly: {
-    en: 'Exporting a backup is part of Pro. Restoring one, and the copies below, are free.',
-    es: 'Exportar una copia de seguridad es parte de Pro. Restaurarla y las copias de abajo son gratis.',
-    pt: 'Exportar um backup faz parte do Pro. Restaurar e usar as cópias abaixo é grátis.',
+    en: 'Exporting a backup is part of Pro. Restoring is always free.',
+    es: 'Exportar una copia de seguridad es parte de Pro. Restaurar siempre es gratis.',
+    pt: 'Exportar um backup faz parte do Pro. Restaurar é sempre grátis.',
   },
   notExported: {
     en: 'The backup was not exported. Check that the phone has free space, then try again.',

@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { keepDailyCopy, KEPT_DAYS, listCopies, type Copy } from '../../book/backup/copies';
 import { backupText } from '../../i18n/text/backup';
@@ -7,6 +7,7 @@ import { Column, Section } from '../../ui/layout';
 import { Row } from '../../ui/row';
 import { Notice } from '../../ui/states';
 import { Text } from '../../ui/text';
+import { space } from '../../ui/theme';
 import { useMoment } from '../shared/backup';
 import { useBook } from '../shared/book';
 import { useToday } from '../shared/clock';
@@ -17,21 +18,25 @@ export function CopyList({ onChoose }: { onChoose: (copy: Copy) => unknown }): R
   const book = useBook();
   const ports = usePorts();
   const moment = useMoment();
-  const { data } = useQuery({
-    queryKey: ['copies', useToday()],
+  const todays = useQuery({
+    queryKey: ['daily copy', useToday()],
+    queryFn: () => keepDailyCopy(ports, book.read).then(() => null),
     gcTime: 0,
-    async queryFn() {
-      const [todays] = await Promise.allSettled([keepDailyCopy(ports, book.read)]);
-      return { copies: await listCopies(ports), failed: todays.status === 'rejected' };
-    },
+    throwOnError: false,
   });
-  if (!data) return null;
+  // Listed at once, and again when today's copy is done.
+  const { data: copies } = useQuery({
+    queryKey: ['copies', todays.dataUpdatedAt, todays.errorUpdatedAt],
+    queryFn: () => listCopies(ports),
+    gcTime: 0,
+    placeholderData: keepPreviousData,
+  });
+  if (!copies || (copies.length === 0 && todays.isPending)) return null;
 
-  const { copies, failed } = data;
   return (
     <Section title={t('copies')}>
-      <Column inset>
-        {failed ? (
+      <Column inset style={{ paddingBottom: space.sm }}>
+        {todays.isError ? (
           <Notice warning text={t('copyFailed')} />
         ) : (
           <Text variant="caption" tone="muted">

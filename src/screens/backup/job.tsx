@@ -18,7 +18,8 @@ interface Job {
 // Kept outside the screen, since the owner may leave to take a booking while an export runs.
 const useJob = create<Job>(() => ({ name: null, fraction: 0 }));
 
-export const useBusy = (): boolean => useJob(({ name }) => name !== null);
+/** Whether a job is running that leaves the app in use. A restore covers it instead. */
+export const useBusy = (): boolean => useJob(({ name }) => name !== null && name !== 'restoring');
 
 export function JobProgress(): ReactNode {
   const t = useText(backupText);
