@@ -11,7 +11,7 @@ async function fiftyClients(shop) {
 
 async function addClient(app, name) {
   await app.tab('Clients');
-  await app.tap('Add client');
+  await app.tap('Add a client');
   await app.type('Name', name);
   await app.tap('Save');
 }
@@ -107,4 +107,27 @@ test('the sample shop is on the paid tier, and clearing the app is a free instal
   await app.tap('Dev panel');
   await app.tap('Clear the app');
   await expect(app.control(TRIAL)).toBeVisible({ timeout: 60_000 });
+});
+
+test('vendors that hang or refuse hold nothing up, and the free tier stays', async ({ app }) => {
+  await app.open();
+  await app.panel('Hanging', 'radio');
+  await app.restart();
+  await app.tap('New appointment');
+  await app.tap('Save');
+  await app.page.clock.fastForward(2000);
+  await app.tap('Undo');
+  await expect(app.text('Undone')).toBeVisible();
+  await expect(banner(app)).toBeHidden();
+
+  await openPlan(app);
+  await app.tap(TRIAL);
+  await expect(app.text('Contacting the store…')).toBeVisible();
+  await app.page.clock.fastForward(15_000);
+  await expect(app.text(/^The store did not answer/)).toBeVisible();
+
+  await app.panel('Refusing', 'radio');
+  await app.tap(TRIAL);
+  await expect(app.text(/^The store refused the trial/)).toBeVisible();
+  await expect(app.text('Free plan')).toBeVisible();
 });

@@ -6,7 +6,7 @@ import { join, resolve } from 'node:path';
 export const runExpo = (program: 'cli' | 'autolinking', ...args: string[]): string =>
   execFileSync(process.execPath, [resolve('node_modules/expo/bin', program), ...args], {
     encoding: 'utf8',
-    stdio: 'pipe',
+    stdio: ['ignore', 'pipe', 'inherit'],
     env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });
 

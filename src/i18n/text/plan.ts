@@ -9,9 +9,9 @@ export const planText = catalogue('plan', {
   proTrial: { en: 'Pro trial', es: 'Prueba de Pro', pt: 'Teste do Pro' },
 
   freeDetail: {
-    en: 'Yours to keep, with no limit on appointments.',
-    es: 'Tuyo para siempre, sin límite de citas.',
-    pt: 'Seu para sempre, sem limite de agendamentos.',
+    en: 'Yours for as long as you like.',
+    es: 'Úsalo todo el tiempo que quieras.',
+    pt: 'Use pelo tempo que quiser.',
   },
   paidDetail: {
     en: 'Your subscription is active.',

@@ -3,10 +3,11 @@ import { Image, StyleSheet } from 'react-native';
 import { planText } from '../../i18n/text/plan';
 import { useText } from '../../i18n/use-text';
 import type { Ad, Ads } from '../../ports/vendors';
-import { Button } from '../../ui/button';
 import { Column, Inline } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { radius, space, useColors } from '../../ui/theme';
+import { radius, space, TARGET, useColors } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import { inTime } from '../shared/patience';
 import { openPlan, usePlan } from '../shared/plan';
 import { usePorts } from '../shared/ports';
 import { useShop } from '../shared/shop';
@@ -16,31 +17,34 @@ function Banner({ ads }: { ads: Ads }): ReactNode {
   const backgroundColor = useColors().sunken;
   const { system } = usePorts();
   const { language } = useShop().settings;
-  const [ad, setAd] = useState<Ad | null>(null);
+  const [ad, setAd] = useState<Ad | null | 'awaited'>('awaited');
 
-  // Asked for only as the app comes forward: a banner that appeared later would move the buttons
-  // under the owner's thumb.
   useEffect(() => {
-    const load = (): void => void ads.loadBanner(language).then(setAd, () => undefined);
+    const load = (): void => void inTime(ads.loadBanner(language)).then(setAd, () => setAd(null));
     load();
     return system.onResume(load);
   }, [ads, language, system]);
 
+  if (ad === null) return null;
+  // Its place is held, so a late banner never slides under a thumb that was aiming for a button.
+  if (ad === 'awaited') return <Column style={styles.banner} />;
   return (
-    ad && (
-      <Inline role="group" aria-label={t('ad')} style={[styles.banner, { backgroundColor }]}>
-        <Image aria-hidden source={ad.image} style={styles.image} />
-        <Column grow>
-          <Text variant="small" numberOfLines={1}>
-            {ad.title}
-          </Text>
-          <Text variant="fine" tone="muted" numberOfLines={1}>
-            {t('ad')} · {ad.text}
-          </Text>
-        </Column>
-        <Button kind="quiet" label={t('removeAds')} onPress={openPlan} />
-      </Inline>
-    )
+    <Inline role="group" aria-label={t('ad')} style={[styles.banner, { backgroundColor }]}>
+      <Image aria-hidden source={ad.image} style={styles.image} />
+      <Column grow>
+        <Text variant="small" numberOfLines={1}>
+          {ad.title}
+        </Text>
+        <Text variant="fine" tone="muted" numberOfLines={1}>
+          {t('ad')} · {ad.text}
+        </Text>
+      </Column>
+      <Touchable onPress={openPlan} style={styles.remove}>
+        <Text variant="small" tone="muted" style={styles.link}>
+          {t('removeAds')}
+        </Text>
+      </Touchable>
+    </Inline>
   );
 }
 
@@ -51,6 +55,8 @@ export function AdBanner(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  banner: { paddingLeft: space.lg, paddingRight: space.xs },
+  banner: { minHeight: TARGET, paddingLeft: space.lg },
   image: { width: 36, height: 36, borderRadius: radius.tag },
+  remove: { maxWidth: '33%', justifyContent: 'center', paddingHorizontal: space.lg },
+  link: { textAlign: 'right', textDecorationLine: 'underline' },
 });

@@ -5,9 +5,9 @@ import type { UsageBatch } from '../../domain/usage';
 import type { Analytics, Billing } from '../../ports/vendors';
 import { useBook, useRead } from '../shared/book';
 import { useNow } from '../shared/clock';
+import { inTime, silently } from '../shared/patience';
 import { usePorts } from '../shared/ports';
 import { checkStatus } from './billing';
-import { inTime, silently } from './patience';
 
 const AFTER_LAUNCH_MS = 1000;
 

@@ -14,10 +14,10 @@ import { Text } from '../../ui/text';
 import { hideToast, showToast } from '../../ui/toast';
 import { useTrack } from '../shared/analytics';
 import { useBook, useRead } from '../shared/book';
+import { inTime, silently } from '../shared/patience';
 import { planName, usePlan } from '../shared/plan';
 import { usePorts } from '../shared/ports';
 import { checkStatus, purchase, type Purchase } from './billing';
-import { inTime, silently } from './patience';
 import { Tiers } from './tiers';
 
 function Purchases({ billing, plan }: { billing: Billing; plan: Plan }): ReactNode {

@@ -15,9 +15,9 @@ import { useFormat } from '../shared/shop';
 /** An amount, or whether a tier has the feature at all. */
 type Allowance = string | boolean;
 
-function Cell({ value }: { value: Allowance }): ReactNode {
+function Cell({ tier, value }: { tier: 'free' | 'pro'; value: Allowance }): ReactNode {
   return (
-    <Column style={styles.cell}>
+    <Column style={[styles.cell, styles[tier]]}>
       {typeof value === 'string' ? (
         <Text variant="label" center>
           {value}
@@ -58,8 +58,8 @@ function Feature({ title, detail, detailTone, free, pro = true }: FeatureProps):
           </Text>
         )}
       </Column>
-      <Cell value={free} />
-      <Cell value={pro} />
+      <Cell tier="free" value={free} />
+      <Cell tier="pro" value={pro} />
     </Inline>
   );
 }
@@ -76,13 +76,13 @@ export function Tiers({ counts, pro, freeBackup }: TiersProps): ReactNode {
   const format = useFormat();
   return (
     <Column>
-      <Column style={[styles.cell, styles.band, { backgroundColor: useColors().sunken }]} />
+      <Column style={[styles.pro, styles.band, { backgroundColor: useColors().sunken }]} />
       <Inline aria-hidden gap="none" style={styles.row}>
         <Column grow />
-        <Cell value={t('free')} />
-        <Cell value={t('pro')} />
+        <Cell tier="free" value={t('free')} />
+        <Cell tier="pro" value={t('pro')} />
       </Inline>
-      <Column role="list" aria-label={t('compared')}>
+      <Column role="list" tabIndex={0} aria-label={t('compared')}>
         {LIMITED.map((kind) => (
           <Feature
             key={kind}
@@ -104,6 +104,8 @@ export function Tiers({ counts, pro, freeBackup }: TiersProps): ReactNode {
 const styles = StyleSheet.create({
   row: { minHeight: TARGET, paddingVertical: space.xs },
   ruled: { borderTopWidth: StyleSheet.hairlineWidth },
-  cell: { width: '28%', alignItems: 'center' },
+  cell: { alignItems: 'center' },
+  free: { width: '22%' },
+  pro: { width: '32%' },
   band: { position: 'absolute', top: 0, bottom: 0, right: 0, borderRadius: radius.control },
 });
