@@ -1,8 +1,8 @@
+import { counting, paced, type OnProgress } from '../../domain/progress';
 import type { Book } from '../book';
 import type { Tx } from '../tx';
 import { FORMAT, LISTS, SETTINGS, VERSION, type Part } from './format';
 import { countRows, eachPage } from './pages';
-import { counting, paced, type OnProgress } from './progress';
 import { readFile, SCRATCH, takeSnapshot, withScratch, type Phone } from './scratch';
 
 interface Output {

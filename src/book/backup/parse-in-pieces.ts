@@ -1,5 +1,5 @@
+import type { Step } from '../../domain/progress';
 import { BadBackup } from './fault';
-import type { Step } from './progress';
 
 const PIECE_BYTES = 128 * 1024;
 /** Far more than any one record, or everything outside the lists, can take up. */

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import type { Settings } from '../../domain/model';
+import { between, counting, paced, type OnProgress } from '../../domain/progress';
 import { wellFormed } from '../../domain/text';
 import type { Instant } from '../../domain/time';
 import type { PickedFile } from '../../ports/files';
@@ -8,7 +9,6 @@ import { stamp } from './fields';
 import { FORMAT, LISTS, OPTIONAL_LISTS, SETTINGS, VERSION, type Part } from './format';
 import type { Table } from './pages';
 import { parseInPieces } from './parse-in-pieces';
-import { between, counting, paced, type OnProgress } from './progress';
 import type { Tally } from './tally';
 
 export const MAX_BACKUP_MB = 250;

@@ -1,4 +1,5 @@
 import type { Settings } from '../../domain/model';
+import { counting, paced, type OnProgress } from '../../domain/progress';
 import type { Book } from '../book';
 import { migrate } from '../migrations';
 import { insert } from '../rows';
@@ -7,7 +8,6 @@ import type { Tx } from '../tx';
 import { BOOK_TABLES } from '../undo';
 import { keepCopy, pruneCopies, type Copy } from './copies';
 import { countRows, eachPage, PAGE_ROWS, type Table } from './pages';
-import { counting, paced, type OnProgress } from './progress';
 import type { Backup } from './read';
 import { checkSound } from './recovery';
 import { readFile, SCRATCH, withScratch, type Phone } from './scratch';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
-import type { OnProgress } from '../../book/backup/progress';
+import type { OnProgress } from '../../domain/progress';
 import { backupText } from '../../i18n/text/backup';
 import { useText } from '../../i18n/use-text';
 import { ask } from '../../ui/ask';

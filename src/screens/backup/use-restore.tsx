@@ -1,10 +1,10 @@
 import type { Copy } from '../../book/backup/copies';
 import { BadBackup } from '../../book/backup/fault';
-import type { OnProgress } from '../../book/backup/progress';
 import { MAX_BACKUP_MB, readBackup } from '../../book/backup/read';
 import { goBackTo, readCopy, restoreBackup } from '../../book/backup/restore';
 import { tallyBook, type Tally } from '../../book/backup/tally';
 import { readSettings } from '../../book/shop';
+import type { OnProgress } from '../../domain/progress';
 import type { Instant } from '../../domain/time';
 import { backupText } from '../../i18n/text/backup';
 import { translator } from '../../i18n/translate';
