@@ -48,7 +48,6 @@ function Panel({ title, onClose, footer, tall, children }: SheetProps): ReactNod
       <ToastSlot failuresOnly />
       <Animated.View
         role="dialog"
-        aria-modal
         aria-label={title}
         onAccessibilityEscape={onClose}
         style={[

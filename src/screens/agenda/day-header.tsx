@@ -18,6 +18,9 @@ import { dotted, useNaming } from '../shared/naming';
 import { useFormat } from '../shared/shop';
 import { useDay, type DayProps } from './use-day';
 
+// "Qui., 14 de jan." is too wide for a small phone.
+const tight = (date: string): string => date.replace(/[.,]| de(?= )/g, '');
+
 export function DayHeader({ day, barberId }: DayProps): ReactNode {
   const t = useText(agendaText);
   const format = useFormat();
@@ -35,7 +38,7 @@ export function DayHeader({ day, barberId }: DayProps): ReactNode {
           onPress={async () => setDay((await pickDay(t('goToDay'), day)) ?? day)}
           style={styles.date}
         >
-          <Text variant="title">{naming.date(day)}</Text>
+          <Text variant="title">{tight(naming.date(day))}</Text>
           <Icon glyph={ChevronDown} tone="muted" size={18} />
         </Touchable>
         <IconButton icon={ChevronLeft} label={t('previousDay')} onPress={() => setDay(day - 1)} />
