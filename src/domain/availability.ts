@@ -91,12 +91,14 @@ export function freeSlots(days: readonly Availability[], request: SlotRequest): 
   const needs = busySpans({ start: 0, end: length, lines });
   const firstWork = Math.min(needs[0]?.end ?? length, length);
   const reach = needs[needs.length - 1]?.end ?? length;
-  const unbroken = firstWork === reach;
+  const unbroken = firstWork === length && reach === length;
   const sellable = (gap: number): boolean => gap <= 0 || gap >= usableMin;
 
-  // The client must be out by closing; clean-up may run past it, but never into another booking.
-  const restFits = ({ open, busy }: Availability, start: WallTime): boolean =>
+  // The client must be out by closing. Clean-up may run past it, but never into another booking,
+  // nor beyond the two days whose bookings are known.
+  const restFits = ({ day, open, busy }: Availability, start: WallTime): boolean =>
     holding(open, start, start + length) !== undefined &&
+    start + reach <= at(day + 2) &&
     needs.every(
       (need) =>
         !busy.some((span) => span.start < start + need.end && start + need.start < span.end),

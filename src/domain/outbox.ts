@@ -1,7 +1,8 @@
 import type { Booking, ClientSummary } from './model';
 import type { WallTime } from './time';
 
-export type MessageKind = 'reminder' | 'moved' | 'cancelled' | 'late';
+export const MESSAGE_KINDS = ['reminder', 'moved', 'cancelled', 'late'] as const;
+export type MessageKind = (typeof MESSAGE_KINDS)[number];
 
 /** It holds no text, which is written from the booking at the moment of sending. */
 export interface Message {

@@ -28,6 +28,11 @@ export const sendText = catalogue('send', {
     es: 'No queda nada por enviar',
     pt: 'Nada mais para enviar',
   },
+  finishedHint: {
+    en: 'You can remind a day’s clients from the agenda at any time.',
+    es: 'Puedes recordar las citas de un día desde la agenda cuando quieras.',
+    pt: 'Você pode lembrar os clientes de um dia pela agenda quando quiser.',
+  },
   sentCount: {
     en: ['You wrote to {{count}} client.', 'You wrote to {{count}} clients.'],
     es: ['Has escrito a {{count}} cliente.', 'Has escrito a {{count}} clientes.'],

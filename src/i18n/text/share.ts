@@ -64,9 +64,9 @@ export const shareText = catalogue('share', {
     pt: 'Escolha hoje ou um dia futuro.',
   },
   toFit: {
-    en: 'Only times that fit',
-    es: 'Solo horas en las que cabe',
-    pt: 'Só horários em que cabe',
+    en: 'For a service',
+    es: 'Para un servicio',
+    pt: 'Para um serviço',
   },
   message: { en: 'Message', es: 'Mensaje', pt: 'Mensagem' },
   outdated: {

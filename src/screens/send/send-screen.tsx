@@ -24,7 +24,13 @@ import { useReportFailure, useWrite } from '../shared/write';
 
 const MOST_LISTED = 12;
 
-function UpNext({ messages }: { messages: readonly Message[] }): ReactNode {
+interface UpNextProps {
+  messages: readonly Message[];
+  /** Brings that appointment's message to the front. */
+  onPick: (id: string) => void;
+}
+
+function UpNext({ messages, onPick }: UpNextProps): ReactNode {
   const t = useText(sendText);
   const format = useFormat();
   const naming = useNaming();
@@ -37,6 +43,8 @@ function UpNext({ messages }: { messages: readonly Message[] }): ReactNode {
           title={client.name}
           detail={dotted(t(kind), naming.day(dayOf(start)), !client.phone && t('noPhone'))}
           value={format.time(start)}
+          trailing={null}
+          onPress={() => onPick(id)}
         />
       ))}
       {unlisted > 0 && <Row tone="muted" title={t('more', { number: unlisted })} />}
@@ -56,12 +64,14 @@ export function SendScreen(): ReactNode {
   const wordings = useWordings();
   const queue = useRead(readOutbox, undefined, { follows: 'clock' });
   const [wordingId, setWordingId] = useState<string | null>();
+  const [pickedId, setPickedId] = useState<string>();
   const [total, setTotal] = useState(0);
   const [sent, setSent] = useState(0);
 
   if (!queue || !wordings) return <Screen title={t('title')}>{null}</Screen>;
   if (queue.length > total) setTotal(queue.length);
-  const [current, ...rest] = queue;
+  const current = queue.find(({ booking }) => booking.id === pickedId) ?? queue[0];
+  const rest = queue.filter((message) => message !== current);
   if (!current) {
     return (
       <Screen
@@ -71,7 +81,7 @@ export function SendScreen(): ReactNode {
         <Empty
           icon={CheckCheck}
           title={t('finished')}
-          detail={sent > 0 ? t('sentCount', { count: sent }) : undefined}
+          detail={sent > 0 ? t('sentCount', { count: sent }) : t('finishedHint')}
         />
       </Screen>
     );
@@ -96,6 +106,8 @@ export function SendScreen(): ReactNode {
 
   return (
     <Screen
+      // Picking a client from far down the list scrolls back to their message.
+      key={pickedId}
       title={t('title')}
       actions={
         rest.length > 0 && <Button kind="quiet" label={t('skipAll')} onPress={() => skip(queue)} />
@@ -138,7 +150,7 @@ export function SendScreen(): ReactNode {
           />
         )}
       </Column>
-      {rest.length > 0 && <UpNext messages={rest} />}
+      {rest.length > 0 && <UpNext messages={rest} onPick={setPickedId} />}
     </Screen>
   );
 }
