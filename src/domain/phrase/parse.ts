@@ -1,10 +1,11 @@
 import { Refusal } from '../refusal';
 import type { Span } from '../spans';
 import { dayOf, type WallTime } from '../time';
+import { barberTerms } from './barbers';
 import { applyCorrections } from './corrections';
 import { GRAMMAR } from './grammar';
 import { lookUp, type Token } from './lexicon';
-import { barberTerms, nameTerms } from './names';
+import { nameTerms } from './names';
 import type { Phrasebook } from './phrasebook';
 import { bestReading } from './reading';
 import { applyRules } from './rules';
@@ -56,7 +57,7 @@ export function parsePhrase(text: string, book: Phrasebook, now: WallTime): Phra
     tokens.slice(from, to).forEach(({ tags }) => tags.push('services'));
   for (const term of [
     ...services,
-    ...nameTerms(tokens, book.clients),
+    ...nameTerms(tokens, book.clients, text.includes('?')),
     ...barberTerms(tokens, book.barbers),
   ]) {
     chart[term.from]?.push(term);

@@ -38,8 +38,11 @@ interface Path {
   before?: Path;
 }
 
-const isUnsure = ({ value }: Term): boolean =>
-  typeof value === 'object' && 'unsure' in value && value.unsure === true;
+/** A lone word that is also filler, such as "ter" (Tuesday, or to have), is a guess too. */
+const isUnsure = ({ value, from, to }: Term, first: Token): boolean =>
+  typeof value === 'object' &&
+  (('unsure' in value && value.unsure === true) ||
+    (to - from === 1 && first.tags.includes('filler')));
 
 /** Whether a term that starts or ends here would cut 10:30, 24/9 or 12th in two. */
 function splitsANumber(tokens: readonly Token[], index: number): boolean {
@@ -51,7 +54,10 @@ function splitsANumber(tokens: readonly Token[], index: number): boolean {
 
 /** "One" and "una" are seldom a time unless something says so. */
 const isJustAWord = (term: Term, token: Token): boolean =>
-  term.tag === 'time' && isUnsure(term) && term.value.hour <= 1 && token.tags.includes('cardinal');
+  term.tag === 'time' &&
+  isUnsure(term, token) &&
+  term.value.hour <= 1 &&
+  token.tags.includes('cardinal');
 
 /** The terms, in order and not overlapping, that together make the most of the words. */
 export function bestReading(chart: Chart, tokens: readonly Token[]): Term[] {
@@ -73,7 +79,7 @@ export function bestReading(chart: Chart, tokens: readonly Token[]): Term[] {
       const role = ROLES[term.tag];
       if (!role || splitsANumber(tokens, term.to) || isJustAWord(term, token)) continue;
       // A guess earns no bonus, and is not made at all for a field that has been said.
-      const [first, again] = isUnsure(term) ? [0, -Infinity] : [role.first, role.again];
+      const [first, again] = isUnsure(term, token) ? [0, -Infinity] : [role.first, role.again];
       const reopens = term.tag === 'correction' || term.tag === 'not';
       here.forEach((path, filled) => {
         const score = path.score + term.weight - TERM_COST + (filled & role.bit ? again : first);

@@ -51,10 +51,22 @@ export const buildMenu = (services: readonly Named[], lexicon: Lexicon): Menu =>
     return { id, keys: (named ? telling : stems).map(({ key }) => key) };
   });
 
-function respelt(stem: Stem, menu: Menu): Stem {
+function respelt(stem: Stem, keys: readonly string[]): Stem {
   if (stem.kind !== 'word' || stem.key.length < SHORTEST_MISSPELT) return stem;
-  const close = menu.flatMap(({ keys }) => keys).filter((key) => distance(key, stem.key) <= 1);
+  const close = keys.filter((key) => distance(key, stem.key) <= 1);
   return close[0] && !close.includes(stem.key) ? { ...stem, key: close[0], loose: true } : stem;
+}
+
+/** Rejoins a word that the recogniser heard as two: "barbo terapia". */
+function rejoined(stems: readonly Stem[], keys: readonly string[]): Stem[] {
+  const whole: Stem[] = [];
+  for (const stem of stems) {
+    const before = whole[whole.length - 1];
+    if (before?.kind === 'word' && keys.includes(before.key + stem.key)) {
+      whole.splice(-1, 1, { ...before, key: before.key + stem.key, to: stem.to });
+    } else whole.push(stem);
+  }
+  return whole;
 }
 
 function isInOrder(said: readonly Stem[], keys: readonly string[]): boolean {
@@ -92,7 +104,10 @@ export function serviceTerms(
   menu: Menu,
   lexicon: Lexicon,
 ): Term<'services'>[] {
-  const stems = stemsOf(tokens, chart, lexicon).map((stem) => respelt(stem, menu));
+  const known = menu.flatMap(({ keys }) => keys);
+  const stems = rejoined(stemsOf(tokens, chart, lexicon), known).map((stem) =>
+    respelt(stem, known),
+  );
   const terms: Term<'services'>[] = [];
   stems.forEach((first, start) => {
     if (first.kind === 'link') return;

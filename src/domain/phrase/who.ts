@@ -16,14 +16,14 @@ function standing({ unsure, aside, same }: NameSaid): number {
 /** The client, and the names that went unused. */
 export function whoOf({ terms }: Said): [ClientHeard | null, Term[]] {
   const all = tagged(terms, 'name').filter(
-    ({ value }) => value.aside !== 'greeted' || value.same.length > 0,
+    ({ value }) => value.aside !== 'greeted' || value.near.length > 0,
   );
   const best = Math.max(...all.map(({ value }) => standing(value)));
   const names = all.filter(({ value }) => standing(value) === best);
   const main = names.find(({ value }) => value.same.length === 0) ?? names[0];
   if (!main) return [null, []];
 
-  const { heard, same, aside } = main.value;
+  const { heard, same } = main.value;
   const unused = all.filter((term) => term.value.heard !== heard && term.value.aside !== 'greeted');
   const among = [...new Set(names.flatMap(({ value }) => [...value.same, ...value.near]))];
   if (among.length === 0 || tagged(terms, 'newClient').length > 0)
@@ -33,7 +33,7 @@ export function whoOf({ terms }: Said): [ClientHeard | null, Term[]] {
   const [only, another] = same.filter((person) =>
     names.every(({ value }) => value.same.includes(person)),
   );
-  return only && !another && aside !== 'greeted'
+  return only && !another
     ? [
         { kind: 'known', id: only.id, name: only.name },
         unused.filter((term) => standing(term.value) < best),

@@ -47,7 +47,8 @@ export function splitWords(text: string): Word[] {
       key: letters ? fold(raw) : raw,
       capital: raw.charAt(0) !== raw.charAt(0).toLowerCase(),
       suffix: letters && isDigits(text.charAt(start - (gap === '.' ? 2 : 1))),
-      pause: /[^ \u00a0"-]| -/.test(gap),
+      // Spaniards write half past four as 4'30 or 4,30.
+      pause: /[^ \u00a0"-]| -/.test(gap) && !/^\d[,'’]\d$/.test(text.slice(start - 2, start + 1)),
       opening: words.length === 0 || /[.!?¿¡:\n]/.test(gap),
     });
   }

@@ -30,12 +30,15 @@ function numeric(
   );
 }
 
-const comingDay = ({ value, digits, form }: DayOfMonth, { today }: Calendar): DateSaid => ({
+const comingDay = ({ value }: DayOfMonth, { today }: Calendar, unsure = false): DateSaid => ({
   day: dayOfMonthFrom(today, value),
   by: 'dayOfMonth',
-  // "The first" and "the second" are said of many things.
-  unsure: form === 'ordinal' && digits === 0 && value <= 2,
+  unsure,
 });
+
+/** "The one", "the first" and "the second" are said of many things. */
+const isEveryday = ({ value, digits, form }: DayOfMonth): boolean =>
+  digits === 0 && value <= { cardinal: 1, ordinal: 2, labelled: 0 }[form];
 
 /** Only a year close by, since "March 5 2030" is half past eight. */
 const nearYear = (year: number, { today }: Calendar): number | false =>
@@ -63,20 +66,26 @@ export const DATE_RULES: Rule[] = [
   rule('month', ['year', 'monthName'], ([year, month]) => ({ month, year })),
   rule('month', ['monthsAhead'], ([ahead], { today }) => partsOf(startOfMonth(today, ahead))),
 
-  // the 14th, el 14, día 14
+  // the 14th, el 14, the first, día 14, 14th
   rule(
     'date',
     ['the', 'dayOfMonth'],
-    ([, day], calendar) =>
-      (day.form !== 'cardinal' || day.digits > 0 || day.value > 1) && comingDay(day, calendar),
+    ([, day], calendar) => !isEveryday(day) && comingDay(day, calendar),
     -0.05,
+  ),
+  rule(
+    'date',
+    ['the', 'dayOfMonth'],
+    ([, day], calendar) => day.form === 'ordinal' && comingDay(day, calendar, true),
+    2 * RELUCTANT,
   ),
   rule(
     'date',
     ['dayOfMonth'],
     ([day], calendar) =>
-      (day.form === 'labelled' || (day.form === 'ordinal' && (day.digits > 0 || day.value > 10))) &&
-      comingDay(day, calendar),
+      day.form !== 'cardinal' &&
+      !isEveryday(day) &&
+      comingDay(day, calendar, day.form === 'ordinal'),
   ),
 
   // 5 de julio, 5th July. In "el 5 Julio" and "Julio el 5", a client of that name comes first.
@@ -101,8 +110,8 @@ export const DATE_RULES: Rule[] = [
   ),
   rule(
     'date',
-    ['month', 'the?', 'dayOfMonth'],
-    ([month, , day], calendar) => dateIn(month, day.value, calendar),
+    ['month', 'the?', 'the?', 'dayOfMonth'],
+    ([month, , , day], calendar) => dateIn(month, day.value, calendar),
     RELUCTANT,
   ),
   rule(

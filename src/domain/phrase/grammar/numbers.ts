@@ -38,6 +38,7 @@ export const NUMBER_RULES: Rule[] = [
   // three days, a week, half an hour
   rule('length', ['number', 'unit'], ([{ value }, unit]) => value < 400 && lengthOf(value, unit)),
   rule('length', ['article', 'unit'], ([, unit]) => lengthOf(1, unit)),
+  rule('length', ['couple', 'unit'], ([, unit]) => lengthOf(2, unit)),
   rule(
     'length',
     ['fraction', 'of?', 'article?', 'unit'],

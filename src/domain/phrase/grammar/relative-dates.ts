@@ -83,7 +83,7 @@ export const RELATIVE_DATE_RULES: Rule[] = [
     ['weekday', 'dayOfMonth'],
     ([weekday, { value }], { today }) => {
       const date = weekdayThe(weekday, value, today);
-      return value > 12 ? date : agreed(date);
+      return (value > 12 || date.day - today <= 21) && date;
     },
     RELUCTANT,
   ),

@@ -18,10 +18,10 @@ export const en: WordTable = {
     fraction: { 15: 'quarter, a quarter', 30: 'half, a half', 45: 'three quarters' },
     meridiem: { morning: 'am, a m, -a, in the am', afternoon: 'pm, p m, -p, in the pm' },
     part: {
-      morning: 'morning, early morning, late morning, mid morning, morn, dawn',
+      morning: 'morning, early morning, late morning, mid morning, morn',
       noon: 'noon, midday, mid day, lunchtime, lunch time, lunch',
       afternoon: 'afternoon, early afternoon, late afternoon, mid afternoon, after lunch, arvo',
-      evening: 'evening, early evening, late evening, eve, after work',
+      evening: 'evening, early evening, late evening, after work',
       night: 'night, late night, nite, midnight, mid night',
     },
     partOfToday: {
@@ -76,7 +76,7 @@ export const en: WordTable = {
     until: 'and, to',
     or: 'or, until, till, til',
     ordinalMark: '-st, -nd, -rd, th',
-    the: 'the, on, on the',
+    the: 'the, on',
     of: 'of, in, of the',
     day: 'day',
     this: 'this',
@@ -85,6 +85,7 @@ export const en: WordTable = {
     last: 'last',
     twoThousand: 'two thousand',
     article: 'a, an',
+    couple: 'a couple, a couple of',
     in: 'in, within, after, in about',
     later: 'later, hence, from now, time, out',
     after: 'after, from, on',
@@ -96,7 +97,7 @@ export const en: WordTable = {
     greeting: 'hi, hey, hello, hiya, yo, dear',
     newClient: 'new client, new customer, new guy, new girl, new lady, new kid, first timer',
     particle: '',
-    alsoName: 'april, may, june, august, jan, mark, will, dawn, eve, sun, guy',
+    alsoName: 'april, may, june, august, jan, mark, will',
     with: 'with, w',
     and: 'and, n, plus, also, add',
     usual: 'usual, same again, same as always, same as last time, same as before',
@@ -111,7 +112,7 @@ export const en: WordTable = {
       no problem, no worries, no rush, may i, may we, i may, you may, he may, it may, that may,
       may be, may work, i will, we will, you will, he will, she will, they will, it will, that will,
       this will, will you, will it, will that, will there, will i, will be, will do, will work,
-      will suit, mark down, mark it, mark me, mark him, mark her, mark that, the bill, i am,
+      will suit, mark it, mark me, mark him, mark her, mark that, the bill, i am,
       last week, last time, last night`,
     filler: `a bit, able, afraid, again, ah, ahead, all, alright, already, always, am, another, any,
       anyone, anything, anytime, anyway, appointments, appt, are, arrange, as, asap, ask, asked,
@@ -150,12 +151,18 @@ export const en: WordTable = {
     'manicure', 'pedicure', 'nails', 'treatment', 'keratin', 'balayage', 'style, styling', 'design',
   ],
   sounds: [
-    [/^sean$/, 'shawn'], [/^geo(?=f)/, 'je'], [/^geo/, 'jo'], [/^mac(?=...)/, 'mc'],
-    [/ph(?=en$)/, 'v'], [/ph/g, 'f'], [/^th(?=om|er)/, 't'], [/ch(?=[rl]|ael|ol)/g, 'k'],
-    [/ach(?=$|ar)/, 'ak'], [/c(?=[eiy])/g, 's'], [/ch/g, 'C'], [/[cq]/g, 'k'], [/x/g, 'ks'],
-    [/z/g, 's'], [/dt/g, 't'], [/([^st])h/g, '$1'], [/g(?=[eiy])/g, 'j'], [/([^aeiou])\1e$/, '$1E'],
-    [/(ey|ee|ie)$/, 'i'], [/ae$/, 'ai'], [/y/g, 'i'], [/e[ea](?=.)/g, 'I'], [/([ao])w/g, '$1u'],
-    [/ew|oo|ou/g, 'u'], [/oa(.)$/, 'o$1e'], [/ai(.)$/, 'a$1e'], [/(.)\1/g, '$1'],
-    [/th[ae]?rine?$/, 'thrin'], [/([aeiouI][^aeiou]+|i)[aeio]([nr])$/, '$1e$2'], [/jer$/, 'ger'],
+    // Spellings that no rule explains
+    [/^sean$/, 'shawn'], [/^geo(?=f)/, 'je'], [/^mac(?=...)/, 'mc'], [/^muh/, 'moh'],
+    // Consonants. A capital is a sound with no letter of its own.
+    [/ph(?=en$)/, 'v'], [/ph/g, 'f'], [/^th(?=om|er)|th(?=ony)/, 't'], [/ch(?=[rl]|ael|ol)/g, 'k'],
+    [/ach(?=$|ar)/, 'ak'], [/c(?=[eiy])|z/g, 's'], [/ch/g, 'C'], [/[cq]/g, 'k'], [/x/g, 'ks'],
+    [/dt/g, 't'], [/([^st])h/g, '$1'], [/g(?=[eiy])/g, 'j'],
+    // Vowels. The ending of Danielle keeps her apart from Daniel.
+    [/([^aeiou])\1e$/, '$1E'], [/([^aeiouy]{2})e$/, '$1'], [/^([^aeiou]+)(ey|ae)$/, '$1ai'],
+    [/(ey|ee|ie)$|y/g, 'i'], [/e[eai](?=.)/g, 'I'], [/([ao])w/g, '$1u'], [/ew|oo|ou/g, 'u'],
+    [/oa([^n])$/, 'o$1e'], [/ai(.)$/, 'a$1e'], [/(.)\1/g, '$1'],
+    // An unstressed vowel could be any: Connor, Conner; Donovan, Donavan.
+    [/th[ae]?rine?$/, 'thrin'], [/([aeiouI][^aeiou]+|i)[aeio]([dnr])$/, '$1e$2'],
+    [/([aeiouI][^aeiou]+)[aio](?=[^aeiou]+e[dnr]$)/, '$1e'], [/jer$/, 'ger'],
   ],
 };

@@ -53,6 +53,7 @@ export type PlainWord =
   | 'last'
   | 'twoThousand'
   | 'article'
+  | 'couple'
   | 'in'
   | 'later'
   | 'after'
