@@ -13,7 +13,6 @@ const PERMISSIONS = [
   'READ_CONTACTS',
   'RECEIVE_BOOT_COMPLETED',
   'RECORD_AUDIO',
-  'SCHEDULE_EXACT_ALARM',
   'VIBRATE',
 ].map((name) => `android.permission.${name}`);
 

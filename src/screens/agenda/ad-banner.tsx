@@ -20,8 +20,14 @@ function Banner({ ads }: { ads: Ads }): ReactNode {
   const [ad, setAd] = useState<Ad | null | 'awaited'>('awaited');
 
   useEffect(() => {
-    const load = (): void => void inTime(ads.loadBanner(language)).then(setAd, () => setAd(null));
-    load();
+    async function load(): Promise<void> {
+      try {
+        setAd(await inTime(ads.loadBanner(language)));
+      } catch {
+        setAd(null);
+      }
+    }
+    void load();
     return system.onResume(load);
   }, [ads, language, system]);
 
