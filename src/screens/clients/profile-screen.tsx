@@ -19,7 +19,7 @@ import { Row } from '../../ui/row';
 import { goBack, Screen } from '../../ui/screen';
 import { Empty } from '../../ui/states';
 import { useRead } from '../shared/book';
-import { useMessageClient } from '../shared/messaging';
+import { useReachOut } from '../shared/reach-out';
 import { dotted, useNaming } from '../shared/naming';
 import { openAppointment, openNewAppointment } from '../shared/routes';
 import { useFormat, useShop } from '../shared/shop';
@@ -101,7 +101,7 @@ function RecordActions({
 
 function ClientProfile({ id }: { id: string }): ReactNode {
   const t = useText(clientText);
-  const messageClient = useMessageClient();
+  const reachOut = useReachOut();
   const [limit, setLimit] = useState(FIRST_PAGE);
   const client = useRead(readProfile, id);
   const history = useRead(clientHistory, { id, limit }, { keepPrevious: true });
@@ -117,7 +117,7 @@ function ClientProfile({ id }: { id: string }): ReactNode {
   const { coming, past } = history;
   const footer = (
     <Inline>
-      <Button label={t('sendMessage')} onPress={() => messageClient(client)} />
+      <Button label={t('sendMessage')} onPress={() => reachOut(client)} />
       <Button
         grow
         kind="primary"
