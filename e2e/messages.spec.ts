@@ -77,7 +77,8 @@ test('check 7: free times leave out the booked half hour', async ({ app }) => {
   });
 
   await app.waitUntil('10:31');
-  await app.tap('Next free day: Fri 15 Jan');
+  await expect(app.text('Next free day: Fri 15 Jan')).toBeVisible();
+  await app.tap('Use that day');
   await expect(message).toHaveValue(/Colour\nFri 15: 09:00, 09:30, 10:00, 10:30\nBe quick!$/);
 });
 

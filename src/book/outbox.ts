@@ -30,6 +30,8 @@ export async function readOutbox(tx: Tx): Promise<Message[]> {
     .filter((message) => applies(message, tx.now));
 }
 
+export const queuedIds = async (tx: Tx): Promise<string[]> => idsOf(await readOutbox(tx));
+
 /** Replaces what was queued for those appointments, and clears out whatever no longer applies. */
 export async function queueMessages(
   tx: Tx,
@@ -37,7 +39,7 @@ export async function queueMessages(
 ): Promise<void> {
   await dropMessages(tx, ids);
   await tx.run(`DELETE FROM outbox WHERE appointmentId NOT IN ${LIST}`, [
-    JSON.stringify(idsOf(await readOutbox(tx))),
+    JSON.stringify(await queuedIds(tx)),
   ]);
   await insert(
     tx,

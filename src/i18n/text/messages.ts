@@ -35,11 +35,11 @@ export const messageText = catalogue('messages', {
     es: ['Avisar al cliente', 'Avisar a los clientes'],
     pt: ['Avisar cliente', 'Avisar clientes'],
   },
-  phoneOf: { en: 'Phone for {{name}}', es: 'Teléfono de {{name}}', pt: 'Telefone de {{name}}' },
+  addPhone: { en: 'Add a phone', es: 'Añadir teléfono', pt: 'Adicionar telefone' },
   phoneNeeded: {
-    en: 'There is no number yet. Save one and the chat opens.',
-    es: 'Aún no tiene número. Guárdalo y se abrirá el chat.',
-    pt: 'Ainda não há número. Salve um e a conversa se abre.',
+    en: '{{name}} has no number yet. Save one and the chat opens.',
+    es: '{{name}} aún no tiene número. Guárdalo y se abrirá el chat.',
+    pt: '{{name}} ainda não tem número. Salve um para abrir a conversa.',
   },
   appMissing: {
     en: '{{app}} could not be opened on this phone.',

@@ -1,7 +1,7 @@
 import { catalogue } from '../catalogue';
 
 export const sendText = catalogue('send', {
-  title: { en: 'Send messages', es: 'Enviar mensajes', pt: 'Enviar mensagens' },
+  title: { en: 'Send messages', es: 'Mensajes', pt: 'Mensagens' },
   position: {
     en: '{{number}} of {{total}}',
     es: '{{number}} de {{total}}',

@@ -89,11 +89,12 @@ export const shareText = catalogue('share', {
     es: 'Próximo día libre: {{date}}',
     pt: 'Próximo dia livre: {{date}}',
   },
+  showThatDay: { en: 'Use that day', es: 'Usar ese día', pt: 'Usar esse dia' },
   nothingAhead: {
     en: 'Nothing fits in the year after them either.',
     es: 'Tampoco hay hueco en todo el año siguiente.',
     pt: 'Também não há vaga em todo o ano seguinte.',
   },
   checkHours: { en: 'Check working hours', es: 'Revisar el horario', pt: 'Rever o expediente' },
-  toClient: { en: 'Send to a client', es: 'Enviar a un cliente', pt: 'Enviar a um cliente' },
+  toClient: { en: 'Send to a client', es: 'A un cliente', pt: 'A um cliente' },
 });

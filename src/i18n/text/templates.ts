@@ -8,6 +8,7 @@ export const templateText = catalogue('templates', {
   numbered: { en: 'Reminder {{number}}', es: 'Recordatorio {{number}}', pt: 'Lembrete {{number}}' },
   message: { en: 'Message', es: 'Mensaje', pt: 'Mensagem' },
   service: { en: 'Service', es: 'Servicio', pt: 'Serviço' },
+  time: { en: 'Time', es: 'Hora', pt: 'Hora' },
   insert: { en: 'Insert {{token}}', es: 'Insertar {{token}}', pt: 'Inserir {{token}}' },
   preview: { en: 'Preview', es: 'Vista previa', pt: 'Prévia' },
   sampleName: { en: 'Alex', es: 'Álex', pt: 'Alex' },

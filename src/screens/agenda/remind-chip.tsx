@@ -1,7 +1,7 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
-import { queueReminders, readOutbox } from '../../book/outbox';
+import { queuedIds, queueReminders } from '../../book/outbox';
 import { applies } from '../../domain/outbox';
 import { dayOf, type Day } from '../../domain/time';
 import { messageText } from '../../i18n/text/messages';
@@ -20,8 +20,8 @@ export function RemindChip({ day: shown }: { day: Day }): ReactNode {
   const write = useWrite();
   const tomorrow = dayOf(now) + 1;
   const day = shown === dayOf(now) ? tomorrow : shown;
-  const queue = useRead(readOutbox, undefined, { follows: 'clock' });
-  const queued = new Set(queue?.map(({ booking }) => booking.id));
+  const queue = useRead(queuedIds, undefined, { follows: 'clock' });
+  const queued = new Set(queue);
   const anyLeft = useDay({ day, barberId: null })?.bookings.some(
     (booking) => !queued.has(booking.id) && applies({ kind: 'reminder', booking }, now),
   );

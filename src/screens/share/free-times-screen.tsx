@@ -42,15 +42,12 @@ function NothingFree({
     <Empty
       icon={CalendarX}
       title={t('nothingFree')}
-      detail={next === null ? t('nothingAhead') : undefined}
+      detail={next === null ? t('nothingAhead') : t('nextFreeDay', { date: naming.date(next) })}
     >
       {next === null ? (
         <Button label={t('checkHours')} onPress={() => router.navigate('/settings/hours')} />
       ) : (
-        <Button
-          label={t('nextFreeDay', { date: naming.date(next) })}
-          onPress={() => onNext(next)}
-        />
+        <Button label={t('showThatDay')} onPress={() => onNext(next)} />
       )}
     </Empty>
   );
@@ -102,7 +99,7 @@ export function FreeTimesScreen(): ReactNode {
   const [edit, setEdit] = useState<Edit>();
   const [sent, setSent] = useState('');
 
-  const range = chosen ?? daysFrom(today, USUAL_DAYS);
+  const range = chosen && chosen.from >= today ? chosen : daysFrom(today, USUAL_DAYS);
   const lines = serviceIds.length > 0 ? linesFor(serviceIds, activeServices) : undefined;
   const free = useRead(
     readFreeTimes,

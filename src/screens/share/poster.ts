@@ -13,12 +13,12 @@ const escaped = (text: string): string =>
 
 // Sized by the page's width, so it fills one sheet of A4 or Letter. Printers leave backgrounds out.
 const STYLE = `
-  @page { margin: 12mm }
-  body { margin: 0; color: #211b15; font: 3.2vw/1.3 Georgia, serif; text-align: center; overflow-wrap: anywhere }
-  main { border: 1.2vw double #7d2228; padding: 6vw 5vw }
+  @page { margin: 6mm }
+  body { margin: 4vw; color: #211b15; font: 3.2vw/1.3 Georgia, serif; text-align: center; overflow-wrap: anywhere }
+  main { border: 1.2vw double #7d2228; padding: 5vw 4vw }
   h1 { margin: 0; font-size: 6vw; line-height: 1.15 }
   h2 { margin: 2.5vw 0 0; color: #7d2228; font-size: 4.6vw }
-  svg { display: block; width: 62vw; height: 62vw; margin: 1vw auto }
+  svg { display: block; width: 66vw; height: 66vw; margin: 1vw auto }
   p { margin: 0 0 1.5vw }`;
 
 /** A page for the mirror, as HTML. */

@@ -3,8 +3,8 @@ import type { Day, DayRange } from '../../domain/time';
 import { shareText } from '../../i18n/text/share';
 import { useText } from '../../i18n/use-text';
 import { Chip, ChipStrip } from '../../ui/chip';
+import { Labelled } from '../../ui/field';
 import { Column, Inline } from '../../ui/layout';
-import { Text } from '../../ui/text';
 import { showToast } from '../../ui/toast';
 import { useToday } from '../shared/clock';
 import { DateChip } from '../shared/date-picker';
@@ -37,7 +37,7 @@ export function RangePicker({ value: { from, to }, onChange }: RangePickerProps)
   }
 
   return (
-    <Column role="group" aria-label={t('days')}>
+    <Column gap="sm" role="group" aria-label={t('days')}>
       <ChipStrip>
         {presets.map(({ label, range }) => (
           <Chip
@@ -50,19 +50,20 @@ export function RangePicker({ value: { from, to }, onChange }: RangePickerProps)
         ))}
       </ChipStrip>
       <Inline inset wrap>
-        <DateChip
-          label={t('from')}
-          value={from}
-          onChange={(day) => change({ from: day, to: Math.max(day, to) })}
-        />
-        <Text tone="muted" aria-hidden>
-          –
-        </Text>
-        <DateChip
-          label={t('until')}
-          value={to}
-          onChange={(day) => change({ from: Math.min(from, day), to: day })}
-        />
+        <Labelled label={t('from')}>
+          <DateChip
+            label={t('from')}
+            value={from}
+            onChange={(day) => change({ from: day, to: Math.max(day, to) })}
+          />
+        </Labelled>
+        <Labelled label={t('until')}>
+          <DateChip
+            label={t('until')}
+            value={to}
+            onChange={(day) => change({ from: Math.min(from, day), to: day })}
+          />
+        </Labelled>
       </Inline>
     </Column>
   );

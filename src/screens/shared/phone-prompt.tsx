@@ -37,8 +37,8 @@ function PhonePrompt({ client: { id, name }, onAnswer }: PromptProps): ReactNode
     if (await write(editClient, { id, phone })) onAnswer(phone);
   });
   return (
-    <FormSheet title={t('phoneOf', { name })} editor={editor} onClose={() => onAnswer(null)}>
-      <Text tone="muted">{t('phoneNeeded')}</Text>
+    <FormSheet title={t('addPhone')} editor={editor} onClose={() => onAnswer(null)}>
+      <Text tone="muted">{t('phoneNeeded', { name })}</Text>
       <ClientPhoneField clientId={id} autoFocus {...editor.field('phone')} />
     </FormSheet>
   );

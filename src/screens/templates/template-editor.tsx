@@ -1,4 +1,5 @@
-import { useRef, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
+import type { TextInput } from 'react-native';
 import { removeTemplate, saveTemplate } from '../../book/templates';
 import { MAX_LENGTH } from '../../domain/schemas';
 import {
@@ -13,7 +14,7 @@ import { templateText } from '../../i18n/text/templates';
 import { useText } from '../../i18n/use-text';
 import { Button } from '../../ui/button';
 import { Chip, ChipWrap } from '../../ui/chip';
-import { Field, Labelled } from '../../ui/field';
+import { Field, Labelled, type FieldProps } from '../../ui/field';
 import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/states';
 import { Bubble } from '../shared/bubble';
@@ -22,6 +23,50 @@ import { FormSheet, useEditor } from '../shared/form';
 import { useWriteMessage, type Wording } from '../shared/messaging';
 import { useShop } from '../shared/shop';
 import { useWrite } from '../shared/write';
+
+/** The message, with chips that put a token at the caret. */
+function BodyField(field: Pick<FieldProps, 'value' | 'onChangeText' | 'error'>): ReactNode {
+  const t = useText(templateText);
+  const input = useRef<TextInput>(null);
+  const selection = useRef({ start: Infinity, end: Infinity });
+  // The caret is steered only just after a token goes in, since steering it always fights the keyboard.
+  const [justInserted, setJustInserted] = useState<string>();
+
+  function insert(token: Token): void {
+    const { body, caret } = insertToken(field.value, selection.current, token);
+    input.current?.focus();
+    selection.current = { start: caret, end: caret };
+    setJustInserted(body);
+    field.onChangeText(body);
+  }
+
+  return (
+    <Column gap="xs">
+      <Field
+        ref={input}
+        label={t('message')}
+        multiline
+        numberOfLines={4}
+        selection={justInserted === field.value ? selection.current : undefined}
+        onSelectionChange={({ nativeEvent }) => {
+          selection.current = nativeEvent.selection;
+          setJustInserted(undefined);
+        }}
+        {...field}
+      />
+      <ChipWrap>
+        {TOKENS.map((token) => (
+          <Chip
+            key={token}
+            label={t(token)}
+            spoken={t('insert', { token: t(token) })}
+            onPress={() => insert(token)}
+          />
+        ))}
+      </ChipWrap>
+    </Column>
+  );
+}
 
 interface TemplateEditorProps {
   /** With a null id, what a new template starts from. */
@@ -36,7 +81,6 @@ export function TemplateEditor({
   const t = useText(templateText);
   const write = useWrite();
   const fill = useWriteMessage();
-  const selection = useRef({ start: Infinity, end: Infinity });
   const editor = useEditor({
     initial: { name, body },
     schema: templateSchema,
@@ -51,12 +95,6 @@ export function TemplateEditor({
   };
   const typed = editor.values.body;
   const unknown = unknownTokens(typed.slice(0, MAX_LENGTH.notes));
-
-  function insert(token: Token): void {
-    const { caret, ...change } = insertToken(typed, selection.current, token);
-    selection.current = { start: caret, end: caret };
-    editor.set(change);
-  }
 
   const remove = id !== null && (
     <Button
@@ -73,25 +111,7 @@ export function TemplateEditor({
       extra={remove}
     >
       <Field label={t('name')} {...editor.field('name')} />
-      <Column gap="xs">
-        <Field
-          label={t('message')}
-          multiline
-          numberOfLines={4}
-          onSelectionChange={({ nativeEvent }) => (selection.current = nativeEvent.selection)}
-          {...editor.field('body')}
-        />
-        <ChipWrap>
-          {TOKENS.map((token) => (
-            <Chip
-              key={token}
-              label={t(token)}
-              spoken={t('insert', { token: t(token) })}
-              onPress={() => insert(token)}
-            />
-          ))}
-        </ChipWrap>
-      </Column>
+      <BodyField {...editor.field('body')} />
       {unknown.length > 0 && (
         <Notice
           warning
