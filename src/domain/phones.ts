@@ -18,10 +18,13 @@ function parse(text: string, country: string): string | null {
     defaultCountry: isSupportedCountry(country) ? country : undefined,
     extract: false,
   });
-  if (number?.isValid()) return number.number;
-  // Mexico dropped these prefixes in 2019, and address books are still full of them.
-  const modern = /^\+52(?:1|01|044|045)(\d{10})$/.exec(number?.number ?? '');
-  return modern ? parse(`+52${modern[1]}`, country) : null;
+  if (!number) return null;
+  if (number.isValid()) return number.number;
+  // Address books still hold Mexico's dropped prefixes, and Brazilian mobiles from before the ninth digit.
+  const modern = number.number
+    .replace(/^\+52(?:1|01|044|045)(?=\d{10}$)/, '+52')
+    .replace(/^\+55\d\d(?=[6-9]\d{7}$)/, '$&9');
+  return modern === number.number ? null : parse(modern, country);
 }
 
 /** A number as typed or stored in contacts, in E.164. Null unless it is a whole, real number. */

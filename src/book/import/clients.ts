@@ -5,7 +5,7 @@ import {
   type Source,
   type Tally,
 } from '../../domain/import/outcomes';
-import type { Pace } from '../../domain/import/pace';
+import type { Step } from '../../domain/progress';
 import type { Candidate } from '../../domain/import/people';
 import { addClients } from '../clients';
 import { roomFor } from '../limits';
@@ -23,7 +23,7 @@ const PAGE = 500;
 /** Adds the new ones, as far as the plan allows. */
 export async function importClients(
   tx: Tx,
-  { candidates, source, pace }: { candidates: readonly Candidate[]; source: Source; pace?: Pace },
+  { candidates, source, pace }: { candidates: readonly Candidate[]; source: Source; pace?: Step },
 ): Promise<Tally> {
   const outcomes = outcomesOf(candidates, source, await knownClients(tx));
   const added = candidates.filter((_, index) => outcomes[index] === 'new');

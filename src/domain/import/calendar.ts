@@ -1,10 +1,13 @@
+import { between, type Step } from '../progress';
 import type { Span } from '../spans';
 import { at, DAY, dayFrom, dayOf, isoDay, partsOf, type Day } from '../time';
 import { inShop, readEntry, type Entry, type Moment } from './calendar-entry';
 import { startsOf, zonesOf, type Zones } from './calendar-time';
 import { checkCount, FileFault } from './limits';
 import { isGarbled, tidy } from './names';
-import { mapPaced, type Pace } from './pace';
+import { mapPaced } from './pace';
+
+export const ID_PREFIX = 'ics-';
 
 /** One occurrence, on the shop's wall clock. */
 export interface Occurrence extends Span {
@@ -80,7 +83,7 @@ function occurrencesOf(
     const span = { start, end: start + minutes };
     const isComing = isAllDay(span) ? span.end > window.start : start >= window.start;
     if (cancelled || goneTimes.has(planned) || !isComing || start >= window.end) return [];
-    return { id: `ics-${hash(entry.uid)}-${start}`, ...span, title, description };
+    return { id: `${ID_PREFIX}${hash(entry.uid)}-${start}`, ...span, title, description };
   });
 }
 
@@ -92,7 +95,7 @@ const unreadable = (block: string): CalendarEvent => ({
 /** The occurrences in the year that starts on `from`, in order, then the events that could not be read. */
 export async function readCalendar(
   text: string,
-  { from, zone, pace }: { from: Day; zone: string; pace?: Pace },
+  { from, zone, pace }: { from: Day; zone: string; pace?: Step },
 ): Promise<CalendarEvent[]> {
   if (!/END:VCALENDAR/i.test(text.trimEnd().slice(-200))) throw new FileFault('cutShort');
   const { year, month, date } = partsOf(from);
@@ -105,36 +108,28 @@ export async function readCalendar(
   const faulty: CalendarEvent[] = [];
   const entries: Entry[] = [];
   const changes = new Map<string, Entry[]>();
-  await mapPaced(
-    blocks,
-    (share) => pace?.(share / 2),
-    (block) => {
-      try {
-        const entry = readEntry(block, zones);
-        entries.push(entry);
-        if (!changes.has(entry.uid)) changes.set(entry.uid, []);
-        if (entry.replaces) changes.get(entry.uid)?.push(entry);
-      } catch {
-        faulty.push(unreadable(block));
-      }
-    },
-  );
+  await mapPaced(blocks, pace && between(pace, 0, 0.5), (block) => {
+    try {
+      const entry = readEntry(block, zones);
+      entries.push(entry);
+      if (!changes.has(entry.uid)) changes.set(entry.uid, []);
+      if (entry.replaces) changes.get(entry.uid)?.push(entry);
+    } catch {
+      faulty.push(unreadable(block));
+    }
+  });
 
   const found: Occurrence[] = [];
-  await mapPaced(
-    entries,
-    (share) => pace?.((1 + share) / 2),
-    (entry) => {
-      const { title, uid, replaces } = entry;
-      try {
-        const own = occurrencesOf(entry, (!replaces && changes.get(uid)) || [], window, zones);
-        if (own.length > 0 && isGarbled(title)) faulty.push({ title, fault: 'garbled' });
-        else found.push(...own);
-      } catch {
-        faulty.push({ title, fault: 'badEvent' });
-      }
-      checkCount(found.length);
-    },
-  );
+  await mapPaced(entries, pace && between(pace, 0.5, 1), (entry) => {
+    const { title, uid, replaces } = entry;
+    try {
+      const own = occurrencesOf(entry, (!replaces && changes.get(uid)) || [], window, zones);
+      if (own.length > 0 && isGarbled(title)) faulty.push({ title, fault: 'garbled' });
+      else found.push(...own);
+    } catch {
+      faulty.push({ title, fault: 'badEvent' });
+    }
+    checkCount(found.length);
+  });
   return [...found.sort((a, b) => a.start - b.start), ...faulty];
 }

@@ -1,18 +1,15 @@
-/** Hears how far a long job has got, from 0 to 1. The job waits for it, which lets a screen draw. */
-export type Pace = (fraction: number) => Promise<void> | void;
+import type { Step } from '../progress';
 
+/** Maps a long list, giving the screen its turns on the way. */
 export async function mapPaced<Item, Output>(
   items: readonly Item[],
-  pace: Pace | undefined,
+  pace: Step | undefined,
   work: (item: Item) => Output | Promise<Output>,
 ): Promise<Output[]> {
   const outputs: Output[] = [];
   for (const item of items) {
-    // Waiting only when there is something to wait for keeps a long list of small jobs quick.
-    const drawing = pace?.(outputs.length / items.length);
-    if (drawing) await drawing;
-    const output = work(item);
-    outputs.push(output instanceof Promise ? await output : output);
+    await pace?.(outputs.length / items.length);
+    outputs.push(await work(item));
   }
   return outputs;
 }

@@ -90,7 +90,7 @@ export function candidateOf(person: Person, country: string): Candidate {
     client: {
       name,
       phone,
-      notes: clipped(notes.normalize(), MAX_LENGTH.notes),
+      notes: clipped(notes.replace(/\u00a0/g, ' ').normalize(), MAX_LENGTH.notes),
       rating: person.rating ?? 'none',
       contactRef: person.contactRef ?? null,
     },

@@ -69,7 +69,7 @@ function findHeader(sample: readonly string[][]): number {
 
 const TITLE =
   /^#|\b(?:clientes|clients|customers|contacts|contactos|contatos|list|lista|listado)\b/i;
-const TOTAL = /^(?:#|(?:grand |sub)?total(?:s|es)?\b)/i;
+const TOTAL = /^#|^(?:grand |sub)?total(?:s|es)?(?:(?: de)? (?:client|customer)\w*)?[\s:\d]*$/i;
 
 const isCaption = (row: readonly string[] | undefined, pattern: RegExp): boolean =>
   !!row && pattern.test(row.find(Boolean) ?? '') && !row.some(looksLikePhone);
@@ -88,7 +88,7 @@ function checkEncoding({ rows, roles }: Table): void {
 
 export function readTable(text: string): Table {
   const delimiter = delimiterOf(text);
-  const all = splitRows(text.replace(/^sep=.$/im, ''), delimiter);
+  const all = splitRows(text.replace(/^(?:sep=.|```\w*)(?=\n)|\n```$/gi, ''), delimiter);
   const headerAt = findHeader(all.slice(0, SAMPLE_ROWS));
   const header = all[headerAt] ?? [];
   const last = header.length - 1;

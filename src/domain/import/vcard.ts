@@ -1,4 +1,5 @@
 // The vCard libraries leave version 2.1's quoted-printable undecoded, and Android still writes it.
+import { wellFormed } from '../text';
 import { decode } from './decode';
 import { checkCount, FileFault } from './limits';
 import { asLines } from './names';
@@ -35,7 +36,7 @@ function partsOf({ params, value }: Property): string[] {
   const text = QUOTED_PRINTABLE.test(params)
     ? unquote(value, /charset="?([\w-]+)/i.exec(params)?.[1]).replace(/\r\n?/g, '\n')
     : value;
-  return text
+  return wellFormed(text)
     .replace(/\\([nN\\,;:"])|;/g, (_, escaped?: string) => escaped?.replace(/n/i, '\n') ?? '\0')
     .split('\0');
 }

@@ -90,10 +90,10 @@ export const importFaultText = catalogue('importFaults', {
     es: 'No se ha podido leer su fecha, zona horaria o repetición.',
     pt: 'Não foi possível ler a data, o fuso ou a repetição.',
   },
-  severalClients: {
-    en: 'More than one client fits, so the title goes in the notes.',
-    es: 'Encaja más de un cliente, así que el título va a las notas.',
-    pt: 'Mais de um cliente combina, então o título vai para as observações.',
+  whichClient: {
+    en: 'It is not clear which client this is, so the title goes in the notes.',
+    es: 'No está claro qué cliente es, así que el título va a las notas.',
+    pt: 'Não dá para saber qual é o cliente, então o título vai para as observações.',
   },
   noRoom: {
     en: 'The free plan has no room for this client, so the title goes in the notes.',

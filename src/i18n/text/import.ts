@@ -83,13 +83,18 @@ export const importText = catalogue('import', {
     es: 'Añadir nombres nuevos como clientes',
     pt: 'Adicionar nomes novos como clientes',
   },
-  allDay: {
-    en: 'All-day events as time off',
-    es: 'Días completos como ausencia',
-    pt: 'Dias inteiros como folga',
+  allDay: { en: 'All-day events', es: 'Eventos de todo el día', pt: 'Eventos de dia inteiro' },
+  takenAsOff: {
+    en: '{{some}} of {{all}} taken as time off',
+    es: '{{some}} de {{all}} como ausencia',
+    pt: '{{some}} de {{all}} como folga',
   },
-  someOf: { en: '{{some}} of {{all}}', es: '{{some}} de {{all}}', pt: '{{some}} de {{all}}' },
-  andMore: { en: 'and {{number}} more', es: 'y {{number}} más', pt: 'e mais {{number}}' },
+  whichAreOff: { en: 'Which are time off?', es: '¿Cuáles son ausencias?', pt: 'Quais são folgas?' },
+  andMore: {
+    en: '{{first}} and {{number}} more',
+    es: '{{first}} y {{number}} más',
+    pt: '{{first}} e mais {{number}}',
+  },
 
   selectAll: { en: 'Select all', es: 'Seleccionar todo', pt: 'Selecionar tudo' },
   noNumber: { en: 'No phone', es: 'Sin teléfono', pt: 'Sem telefone' },

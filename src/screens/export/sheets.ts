@@ -1,7 +1,7 @@
 import type { Book } from '../../book/book';
 import { allClients, pageBookings } from '../../book/export';
 import { readShop } from '../../book/shop';
-import type { Pace } from '../../domain/import/pace';
+import type { Step } from '../../domain/progress';
 import type { Booking } from '../../domain/model';
 import type { AddRows, Cell } from '../../domain/spreadsheet';
 import { dayOf, isoDay, isoTime, timeOf, type DayRange } from '../../domain/time';
@@ -31,7 +31,7 @@ export async function writeClients({ book, t, addRows }: Writing): Promise<void>
 export async function writeAppointments(
   { book, t, addRows }: Writing,
   period: DayRange,
-  pace?: Pace,
+  pace?: Step,
 ): Promise<void> {
   const barbers = new Map((await book.read(readShop)).barbers.map(({ id, name }) => [id, name]));
   const statuses = {

@@ -1,0 +1,11 @@
+import { startSpreadsheet } from '../src/domain/spreadsheet';
+import { exportText } from '../src/i18n/text/export';
+import { translator } from '../src/i18n/translate';
+
+/** The text of the file that one of the export screen's writers makes in that locale. */
+export async function exported(shop, locale, write, ...more) {
+  let text = '';
+  const addRows = startSpreadsheet(locale, (piece) => (text += piece));
+  await write({ book: shop.book, t: translator(exportText, locale.slice(0, 2)), addRows }, ...more);
+  return text;
+}
