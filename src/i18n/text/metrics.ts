@@ -65,7 +65,7 @@ export const metricsText = catalogue('metrics', {
   unmarkedCount: {
     en: ['{{count}} past appointment unmarked', '{{count}} past appointments unmarked'],
     es: ['{{count}} cita pasada sin marcar', '{{count}} citas pasadas sin marcar'],
-    pt: ['{{count}} horário passado em aberto', '{{count}} horários passados em aberto'],
+    pt: ['{{count}} atendimento em aberto', '{{count}} atendimentos em aberto'],
   },
   markAllDone: {
     en: ['Mark it done', 'Mark all {{count}} done'],

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { readAttendance } from '../../book/attendance';
 import type { Metrics } from '../../book/metrics';
 import { metricsText } from '../../i18n/text/metrics';
 import { useText } from '../../i18n/use-text';
-import { Column, Rule, Section, SideBySide } from '../../ui/layout';
+import { Column, Inline, Rule, Section } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { useRead } from '../shared/book';
 import { useToday } from '../shared/clock';
@@ -12,7 +13,7 @@ import { useWording } from './wording';
 
 function Figure({ label, value, detail }: Record<'label' | 'value' | 'detail', string>): ReactNode {
   return (
-    <Column accessible>
+    <Column accessible style={styles.figure}>
       <Text variant="caption">{label}</Text>
       <Text variant="title">{value}</Text>
       <Text variant="caption" tone="muted">
@@ -39,7 +40,7 @@ export function CloserLook({ metrics, live }: { metrics: Metrics; live: boolean 
   const hours = (minutes: number): string => `${number(Math.round(minutes / 6) / 10)}\u00a0h`;
   return (
     <Section title={t('closerLook')} inset>
-      <SideBySide>
+      <Inline wrap style={styles.pair}>
         <Figure
           label={t('averageTicket')}
           value={money(Math.round(metrics.revenue / metrics.count))}
@@ -50,9 +51,9 @@ export function CloserLook({ metrics, live }: { metrics: Metrics; live: boolean 
           value={share(noShows, expected)}
           detail={t('partOf', { part: number(noShows), whole: number(expected) })}
         />
-      </SideBySide>
+      </Inline>
       <Rule />
-      <SideBySide>
+      <Inline wrap style={styles.pair}>
         <Figure
           label={t('hoursBooked')}
           value={share(bookedMin, openMin)}
@@ -63,7 +64,13 @@ export function CloserLook({ metrics, live }: { metrics: Metrics; live: boolean 
           value={number(newClients)}
           detail={counted('returningCount', returningClients)}
         />
-      </SideBySide>
+      </Inline>
     </Section>
   );
 }
+
+// A figure too wide for its half takes the whole line, since a number must not break.
+const styles = StyleSheet.create({
+  pair: { alignItems: 'flex-start' },
+  figure: { minWidth: '48%' },
+});

@@ -13,6 +13,7 @@ interface DrawingProps extends LineProps {
   running: number;
 }
 
+/** Points closer together than this get smaller dots. */
 const CROWDED = 14;
 
 /** The line, the wash under it and a dot for each bucket. Only the line waits for the graphics engine. */

@@ -92,6 +92,6 @@ export function BarberStatement({
 
 const styles = StyleSheet.create({
   statement: { paddingTop: space.lg },
-  head: { marginRight: -space.md },
+  head: { marginRight: -space.md, paddingVertical: space.xs },
   amount: { fontVariant: ['tabular-nums'] },
 });
