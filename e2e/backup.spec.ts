@@ -108,3 +108,19 @@ test('a second tab says that the book is open elsewhere, and opens once it is no
   await second.tap('Try again');
   await expect(second.text('Ana')).toBeVisible();
 });
+
+test('left open, the app makes each day’s copy and nudges a paid owner after 30 days', async ({
+  app,
+}) => {
+  await app.openWith(withAna);
+  await app.panel('Grant the paid tier');
+  await app.waitUntil('08:05');
+  await expect.poll(() => app.sql(`SELECT 1 FROM device WHERE key = 'exports'`)).toHaveLength(1);
+  await app.waitUntil('2027-02-01T09:00');
+  await expect(app.text('Ana')).toBeHidden();
+  await app.waitUntil('2027-02-14T09:00');
+  await expect(app.text('No backup exported in 30 days')).toBeVisible({ timeout: 20_000 });
+  await app.tap('Back up');
+  await expect(app.control('Today, 09:00 Daily copy')).toBeVisible();
+  await expect(app.text(/14 Jan/)).toBeHidden();
+});

@@ -24,7 +24,10 @@ export const between =
     step(from + (to - from) * fraction);
 
 /** For a job that goes through `total` records, a number at a time. */
-export function counting(step: Step, total: number): (more: number) => Promise<void> {
+export function counting<Result>(
+  step: (fraction: number) => Result,
+  total: number,
+): (more: number) => Result {
   let done = 0;
   return (more) => step((done += more) / total);
 }

@@ -1,4 +1,4 @@
-import { counting, paced, type OnProgress } from '../../domain/progress';
+import { counting, type OnProgress } from '../../domain/progress';
 import type { Book } from '../book';
 import type { Tx } from '../tx';
 import { FORMAT, LISTS, SETTINGS, VERSION, type Part } from './format';
@@ -17,7 +17,7 @@ const asJson = ({ fields }: Part): string =>
 
 // SQLite writes the JSON a page at a time, so memory does not grow with the book.
 async function writeBackup(tx: Tx, { append, onProgress }: Output): Promise<void> {
-  const advance = counting(paced(onProgress), await countRows(tx));
+  const advance = counting(onProgress, await countRows(tx));
   append(`{"format":"${FORMAT}","version":${VERSION},"exportedAt":"${tx.stamp}",\n`);
   for (const [name, list] of Object.entries(LISTS)) {
     const select = `count(*) AS count, group_concat(${asJson(list)}, ',' || char(10)) AS json`;
@@ -27,7 +27,7 @@ async function writeBackup(tx: Tx, { append, onProgress }: Output): Promise<void
       if (!page) return;
       append(separator + page.json);
       separator = ',\n';
-      await advance(page.count);
+      advance(page.count);
     });
     append('\n],\n');
   }

@@ -4,7 +4,7 @@ import { BOOK_TABLES } from '../undo';
 
 export type Table = (typeof BOOK_TABLES)[number];
 
-export const PAGE_ROWS = 500;
+export const PAGE_ROWS = 1000;
 
 export async function countRows(tx: Tx): Promise<number> {
   const counts = BOOK_TABLES.map((table) => `(SELECT count(*) FROM ${table})`);

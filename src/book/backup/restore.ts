@@ -1,5 +1,5 @@
 import type { Settings } from '../../domain/model';
-import { counting, paced, type OnProgress } from '../../domain/progress';
+import { counting, type OnProgress } from '../../domain/progress';
 import type { Book } from '../book';
 import { migrate } from '../migrations';
 import { insert } from '../rows';
@@ -21,13 +21,13 @@ interface Source {
 }
 
 async function replaceRecords(tx: Tx, source: Source): Promise<void> {
-  const advance = counting(paced(source.onProgress), source.rowCount);
+  const advance = counting(source.onProgress, source.rowCount);
   const tables = BOOK_TABLES.filter((table) => table !== 'settings');
   for (const table of [...tables].reverse()) await tx.run(`DELETE FROM ${table}`);
   for (const table of tables) {
     await source.pour(table, async (rows) => {
       await insert(tx, table, rows);
-      await advance(rows.length);
+      advance(rows.length);
     });
   }
   // An opt-out stays, and so does a skipped guide.

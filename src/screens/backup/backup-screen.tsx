@@ -13,7 +13,7 @@ import { Screen } from '../../ui/screen';
 import { Notice } from '../../ui/states';
 import { Text } from '../../ui/text';
 import { space, TARGET } from '../../ui/theme';
-import { showToast } from '../../ui/toast';
+import { hideToast, showToast } from '../../ui/toast';
 import { useExportStatus, useMoment } from '../shared/backup';
 import { useBook } from '../shared/book';
 import { useToday } from '../shared/clock';
@@ -29,6 +29,7 @@ function useExport(): () => Promise<void> {
   const ports = usePorts();
   const file = { name: `agenda-backup-${isoDay(useToday())}.json`, mimeType: 'application/json' };
   return async () => {
+    hideToast();
     try {
       await ports.files.share(file, (append) =>
         runJob('exporting', (onProgress) => exportBackup(ports, book, { append, onProgress })),
