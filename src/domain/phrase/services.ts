@@ -26,7 +26,7 @@ function stemAt(token: Token, from: number, terms: Term[] | undefined, lexicon: 
   const number = tagged(terms, 'cardinal')[0]?.value ?? tagged(terms, 'number')[0]?.value.value;
   if (number !== undefined) return { ...one, key: String(number), kind: 'number' };
 
-  const key = token.key.replace(/s$/, '');
+  const key = token.key.replace(/(..)s$/, '$1');
   const singular = lexicon.get(key)?.find(({ tag }) => tag === 'trade');
   if (singular) return { ...one, key: `#${singular.value}`, kind: 'word', loose: true };
   return { ...one, key, kind: token.quiet ? 'quiet' : 'word' };

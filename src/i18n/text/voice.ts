@@ -18,7 +18,7 @@ export const voiceText = catalogue('voice', {
   phrase: {
     en: 'Type a booking or paste a message',
     es: 'Escribe una cita o pega un mensaje',
-    pt: 'Digite o agendamento ou cole uma mensagem',
+    pt: 'Digite ou cole uma mensagem',
   },
   example: {
     en: 'Pedro tomorrow at 10 cut',

@@ -20,6 +20,7 @@ import { ServiceChips } from '../shared/service-chips';
 import { useFormat, useShop } from '../shared/shop';
 import { pickTime } from '../shared/time-picker';
 import { ClientPart } from './client-part';
+import { OtherTimes } from './other-times';
 import { Part } from './part';
 import type { Proposal } from './use-proposal';
 
@@ -59,12 +60,13 @@ function ServicesPart({ lines, isUsual, fix }: Proposal): ReactNode {
   );
 }
 
-export function Preview({ proposal }: { proposal: Proposal }): ReactNode {
+export function Preview(proposal: Proposal): ReactNode {
   const t = useText(voiceText);
   const today = useToday();
   const format = useFormat();
   const naming = useNaming();
-  const { client, day, time, barberId, verdict, fix } = proposal;
+  const { client, day, time, barberId, freeBarberId, fix } = proposal;
+  const { isTeam, barberById } = useShop();
 
   async function fixDay(): Promise<void> {
     const picked = await pickDay(t('date'), day ?? today);
@@ -92,11 +94,16 @@ export function Preview({ proposal }: { proposal: Proposal }): ReactNode {
         label={t('time')}
         value={time === null ? null : format.time(time)}
         prompt={t('pickTime')}
-        note={time !== null && verdict?.state === 'free' && t('free')}
+        note={freeBarberId !== null && dotted(t('free'), isTeam && barberById(freeBarberId)?.name)}
         onPress={fixTime}
       />
+      <OtherTimes {...proposal} />
       <ServicesPart {...proposal} />
-      <BarberChoice value={barberId} onChange={(picked) => fix({ barberId: picked })} />
+      <BarberChoice
+        nobodyLabel={t('anyBarber')}
+        value={barberId}
+        onChange={(picked) => fix({ barberId: picked })}
+      />
     </>
   );
 }

@@ -17,8 +17,10 @@ export interface Proposal extends Omit<Fields, 'serviceIds'> {
   /** The services come from the client's habits. */
   isUsual: boolean;
   phone: string | null;
-  /** Absent until there is a day. */
-  verdict: Verdict | undefined;
+  /** Who can take it, if the time is free. */
+  freeBarberId: string | null;
+  /** Set when there is a day, and its time is not free or was not said. */
+  obstacle: Verdict | null;
   fix(change: Partial<Fields>): void;
 }
 
@@ -65,17 +67,21 @@ export function useProposal(phrase: Phrase | null): Proposal | null {
     { follows: 'clock', keepPrevious: true, enabled: day !== null },
   );
 
+  const known = day === null ? undefined : verdict;
+  const isFree = time !== null && known?.state === 'free';
+
   return (
     phrase && {
       client,
       day,
       time,
+      barberId,
       lines,
       fix,
-      barberId: barberId ?? (time !== null && verdict ? verdict.barberId : null),
       isUsual: usualIds.length > 0,
       phone: profile?.phone ?? null,
-      verdict: day === null ? undefined : verdict,
+      freeBarberId: isFree ? known.barberId : null,
+      obstacle: isFree ? null : (known ?? null),
     }
   );
 }

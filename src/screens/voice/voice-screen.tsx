@@ -15,19 +15,20 @@ import { useRead } from '../shared/book';
 import { useNow } from '../shared/clock';
 import { openNewAppointment } from '../shared/routes';
 import { FaultNotice } from './fault-notice';
-import { OtherTimes } from './other-times';
 import { Preview } from './preview';
+import { Reply } from './reply';
 import { useDictation } from './use-dictation';
 import { useProposal, type Proposal } from './use-proposal';
 import { Examples, PhraseField, Transcript } from './words';
 
-function openForm({ client, day, time, lines, barberId }: Proposal): void {
+function openForm({ client, day, time, lines, barberId, freeBarberId }: Proposal): void {
+  const barber = barberId ?? freeBarberId;
   openNewAppointment({
     clientId: client?.kind === 'known' ? client.id : undefined,
     newClientName: client?.kind === 'new' ? client.name : undefined,
     day: day ?? undefined,
     time: time ?? undefined,
-    barberIds: barberId === null ? undefined : [barberId],
+    barberIds: barber === null ? undefined : [barber],
     serviceIds: client || lines.length > 0 ? lines.map(({ serviceId }) => serviceId) : undefined,
   });
 }
@@ -92,8 +93,8 @@ export function VoiceScreen(): ReactNode {
       </Column>
       {proposal ? (
         <>
-          <Preview proposal={proposal} />
-          <OtherTimes proposal={proposal} withReply={typing} />
+          <Preview {...proposal} />
+          {typing && <Reply {...proposal} />}
         </>
       ) : (
         <Examples />

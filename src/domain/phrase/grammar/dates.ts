@@ -167,7 +167,7 @@ export const DATE_RULES: Rule[] = [
     within(month, today, (first) => startOfMonth(first, 1) - 1),
   ),
 
-  rule('date', ['the', 'date'], ([, date]) => date),
+  rule('date', ['the', 'date'], ([, date]) => ({ ...date, unsure: false })),
   // Friday or Saturday
   rule('date', ['date', 'or', 'date'], ([first]) => first),
 ];
