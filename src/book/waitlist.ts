@@ -105,7 +105,7 @@ export async function markOpeningsSeen(tx: Tx, ids: readonly string[]): Promise<
   await saveDeviceFact(tx, { key: SEEN, value: Object.fromEntries(entries) });
 }
 
-export interface WaitInput extends Want {
+interface WaitInput extends Want {
   /** Set to change an entry, which keeps its place. */
   id?: string;
   /** A known client's id, or a client to create. */

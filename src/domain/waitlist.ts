@@ -115,12 +115,13 @@ export interface Match {
 const MOST_OFFERS = 6;
 
 export function matchOf(openings: readonly Gap[], seen: readonly Span[], stepMin: number): Match {
-  const news = openings.flatMap((opening) =>
+  const unseen = openings.flatMap((opening) =>
     subtract([opening], seen).map((span) => ({ ...opening, ...span })),
   );
+  const news = offersIn(unseen, stepMin);
   const isNews = news.length > 0;
   return {
-    offers: offersIn(isNews ? news : openings, stepMin).slice(0, MOST_OFFERS),
+    offers: (isNews ? news : offersIn(openings, stepMin)).slice(0, MOST_OFFERS),
     isNews,
     outdated: subtract(seen, openings).length > 0,
   };

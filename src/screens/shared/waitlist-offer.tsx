@@ -15,7 +15,7 @@ import { useShop } from './shop';
 import { WaitSheet } from './wait-sheet';
 import { useReportFailure } from './write';
 
-export interface Wish {
+interface Wish {
   /** A known client's id, or a client to create. */
   client: string | ClientInput;
   serviceIds: string[];
