@@ -18,9 +18,10 @@ import { BarberChoice } from '../shared/barber-choice';
 import { useRead } from '../shared/book';
 import { ClientSheet } from '../shared/client-search';
 import { useToday } from '../shared/clock';
-import { useHandOver, useMessageClient } from '../shared/messaging';
+import { useHandOver } from '../shared/messaging';
 import { dotted, useNaming } from '../shared/naming';
 import { usePorts } from '../shared/ports';
+import { useReachOut } from '../shared/reach-out';
 import { ServiceChips } from '../shared/service-chips';
 import { useFormat, useShop } from '../shared/shop';
 import { useUnsavedGuard } from '../shared/unsaved';
@@ -62,7 +63,7 @@ function SendButtons({
 }): ReactNode {
   const t = useText(shareText);
   const handOver = useHandOver();
-  const messageClient = useMessageClient();
+  const reachOut = useReachOut();
   const { links } = usePorts();
   const disabled = text.trim() === '';
 
@@ -70,7 +71,7 @@ function SendButtons({
     const client = await ask<ClientSummary>((answer) => (
       <ClientSheet title={t('toClient')} onPick={answer} onClose={() => answer(null)} />
     ));
-    if (client && (await messageClient(client, text))) onSent(text);
+    if (client && (await reachOut(client, text))) onSent(text);
   }
 
   async function share(): Promise<void> {
