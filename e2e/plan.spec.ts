@@ -16,6 +16,13 @@ async function addClient(app, name) {
   await app.tap('Save');
 }
 
+async function setVendors(app, condition) {
+  await app.tap('Dev panel');
+  await app.tap(condition, 'radio');
+  await expect(app.control(condition, 'radio')).toBeChecked();
+  await app.tap('Dev panel');
+}
+
 async function openPlan(app) {
   await app.tab('Settings');
   await app.tap(/^Plan/);
@@ -48,7 +55,7 @@ test('the trial removes the banner until it ends, even offline, and comes once',
   await expect(app.text('No appointments this day')).toBeVisible();
   await expect(banner(app)).toBeHidden();
 
-  await app.panel('Offline', 'radio');
+  await setVendors(app, 'Offline');
   await openPlan(app);
   await app.waitUntil('2027-01-21T07:50');
   await expect(app.text('1 day left.')).toBeVisible();
@@ -56,7 +63,7 @@ test('the trial removes the banner until it ends, even offline, and comes once',
   await expect(app.text(/^Your free trial has ended/)).toBeVisible();
   await expect(app.control(TRIAL)).toBeHidden();
 
-  await app.panel('Online', 'radio');
+  await setVendors(app, 'Online');
   await app.page.clock.setSystemTime('2027-01-15T08:00Z');
   await app.restart();
   await expect(banner(app)).toBeVisible();
@@ -73,7 +80,7 @@ test('a restored purchase lasts 7 days offline, and returns with the network', a
   await app.tap('Restore purchases');
   await expect(app.text('Your subscription is active.')).toBeVisible();
 
-  await app.panel('Offline', 'radio');
+  await setVendors(app, 'Offline');
   await app.waitUntil('2027-01-21T07:50');
   await app.restart();
   await openPlan(app);
@@ -83,7 +90,7 @@ test('a restored purchase lasts 7 days offline, and returns with the network', a
 
   await app.waitUntil('2027-01-21T08:10');
   await expect(app.text(/^Pro is paused/)).toBeVisible();
-  await app.panel('Online', 'radio');
+  await setVendors(app, 'Online');
   await expect(app.text('Your subscription is active.')).toBeVisible();
 });
 
@@ -91,7 +98,7 @@ test('the sample shop is on the paid tier, and clearing the app is a free instal
   app,
 }) => {
   await app.open();
-  await app.panel('Hanging', 'radio');
+  await setVendors(app, 'Hanging');
   await app.tap('Dev panel');
   await Promise.all([
     app.page.waitForEvent('load', { timeout: 60_000 }),
@@ -100,7 +107,7 @@ test('the sample shop is on the paid tier, and clearing the app is a free instal
   await openPlan(app);
   await expect(app.text('Your subscription is active.')).toBeVisible();
 
-  await app.panel('Online', 'radio');
+  await setVendors(app, 'Online');
   await app.panel('End the trial');
   await expect(app.text(/^Everything in your book stays/)).toBeVisible();
 
@@ -111,7 +118,7 @@ test('the sample shop is on the paid tier, and clearing the app is a free instal
 
 test('vendors that hang or refuse hold nothing up, and the free tier stays', async ({ app }) => {
   await app.open();
-  await app.panel('Hanging', 'radio');
+  await setVendors(app, 'Hanging');
   await app.restart();
   await app.tap('New appointment');
   await app.tap('Save');
@@ -126,7 +133,7 @@ test('vendors that hang or refuse hold nothing up, and the free tier stays', asy
   await app.page.clock.fastForward(15_000);
   await expect(app.text(/^The store did not answer/)).toBeVisible();
 
-  await app.panel('Refusing', 'radio');
+  await setVendors(app, 'Refusing');
   await app.tap(TRIAL);
   await expect(app.text(/^The store refused the trial/)).toBeVisible();
   await expect(app.text('Free plan')).toBeVisible();

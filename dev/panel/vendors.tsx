@@ -31,9 +31,10 @@ export function VendorsPanel(): ReactNode {
   useEffect(() => void opened.db?.then(backend.condition).then(setCondition, () => undefined), []);
 
   async function changeCondition(next: Condition): Promise<void> {
-    setCondition(next);
     await backend.setCondition(next);
+    // An empty change has the app ask for its status again.
     await billing.change({});
+    setCondition(next);
   }
 
   return (

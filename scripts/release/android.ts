@@ -13,6 +13,7 @@ const PERMISSIONS = [
   'READ_CONTACTS',
   'RECEIVE_BOOT_COMPLETED',
   'RECORD_AUDIO',
+  'SCHEDULE_EXACT_ALARM',
   'VIBRATE',
 ].map((name) => `android.permission.${name}`);
 
