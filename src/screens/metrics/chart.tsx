@@ -49,7 +49,6 @@ export function Chart({ unit, buckets }: ChartProps): ReactNode {
   const t = useText(metricsText);
   const today = useToday();
   const colors = useColors();
-  const format = useFormat();
   const readings = useReadings({ unit, buckets });
   const [width, setWidth] = useState(0);
   const [touched, setTouched] = useState<Bucket>();
