@@ -3,7 +3,7 @@ import { latenessOf, slotsNearHabit, type Lateness } from '../domain/due-back';
 import { linesFor } from '../domain/lines';
 import type { ClientSummary, Line } from '../domain/model';
 import type { Money } from '../domain/money';
-import { at, DAY, DAY_MS, dayOf, stampOf, type Day } from '../domain/time';
+import { DAY, DAY_MS, dayOf, stampOf, type Day } from '../domain/time';
 import { findFreeSlots } from './availability';
 import { clientHabits } from './habits';
 import { update } from './rows';
@@ -17,24 +17,23 @@ export interface DueClient extends Lateness {
   spent: Money;
 }
 
-const YEAR = 365;
 const QUIET_DAYS = 14;
+const IN_LAST_YEAR = `start >= (?1 - 365) * ${DAY}`;
 
 // A booking counts as the last day too, which leaves out anyone who is coming or was never marked done.
 const CANDIDATES = `
-  SELECT c.rowid AS place, c.id, name, phone, rating, last.start / ${DAY} AS lastDay,
-    (SELECT json_group_array(start / ${DAY}) FROM appointments
-      WHERE clientId = c.id AND status = 'done') AS days,
+  SELECT rowid AS place, id, name, phone, rating,
+    (SELECT max(start) / ${DAY} FROM appointments
+      WHERE clientId = c.id AND status IN ('done', 'booked') AND ${IN_LAST_YEAR}) AS lastDay,
     (SELECT total(totalPrice) FROM appointments
-      WHERE clientId = c.id AND status = 'done' AND start >= ?1 - ${YEAR * DAY}) AS spent
-  FROM clients c CROSS JOIN appointments last ON last.rowid =
-    (SELECT rowid FROM appointments
-      WHERE clientId = c.id AND status IN ('done', 'booked') AND start >= ?1 - ${YEAR * DAY}
-      ORDER BY start DESC LIMIT 1)
-  WHERE c.rowid < ?3 AND deleted = 0 AND rating <> 'problematic' AND last.start < ?1
-    AND coalesce(snoozedUntil, 0) * ${DAY} <= ?1 AND coalesce(lastMessagedAt, '') < ?2
-    AND c.id NOT IN (SELECT clientId FROM waitlist w, json_each(w.days) WHERE value * ${DAY} >= ?1)
-  ORDER BY c.rowid DESC LIMIT ?4`;
+      WHERE clientId = c.id AND status = 'done' AND ${IN_LAST_YEAR}) AS spent,
+    (SELECT json_group_array(start / ${DAY}) FROM appointments
+      WHERE clientId = c.id AND status = 'done') AS days
+  FROM clients c
+  WHERE rowid < ?3 AND deleted = 0 AND rating <> 'problematic' AND lastDay < ?1
+    AND coalesce(snoozedUntil, 0) <= ?1 AND coalesce(lastMessagedAt, '') < ?2
+    AND c.id NOT IN (SELECT clientId FROM waitlist w, json_each(w.days) WHERE value >= ?1)
+  ORDER BY rowid DESC LIMIT ?4`;
 
 type Candidate = Omit<ClientSummary, 'deleted'> &
   Pick<DueClient, 'lastDay' | 'spent'> & { place: number; days: string };
@@ -45,7 +44,7 @@ async function findOverdue(tx: Tx, today: Day, enough: number): Promise<DueClien
   const found: DueClient[] = [];
   let before = Number.MAX_SAFE_INTEGER;
   for (let size = 64; found.length < enough; size *= 2) {
-    const page = await tx.all<Candidate>(CANDIDATES, [at(today), quietSince, before, size]);
+    const page = await tx.all<Candidate>(CANDIDATES, [today, quietSince, before, size]);
     for (const { place, days, lastDay, spent, id, name, phone, rating } of page) {
       const lateness = latenessOf(JSON.parse(days) as Day[], lastDay, today);
       const client = { id, name, phone, rating, deleted: false };

@@ -9,7 +9,7 @@ import { Row } from '../../ui/row';
 import { useRead } from '../shared/book';
 import { useToday } from '../shared/clock';
 
-const MOST_COUNTED = 20;
+const MOST_COUNTED = 9;
 
 export function DueBackRow(): ReactNode {
   const t = useText(dueBackText);
