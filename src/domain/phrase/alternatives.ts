@@ -31,7 +31,7 @@ export function bestOf(
 
   // A stranger's name further down the list is a mishearing, and only at the top a new client.
   const among = [...new Map(all.flatMap(clientsIn).map((client) => [client.id, client])).values()];
-  const agreed = among.length === (likeliest.kind === 'known' ? 1 : 0);
+  const agreed = among.length === (all[0]?.client?.kind === 'known' ? 1 : 0);
   const heard = likeliest.kind === 'choice' ? likeliest.heard : likeliest.name;
   return { ...best, client: agreed ? likeliest : { kind: 'choice', among, heard } };
 }

@@ -23,7 +23,8 @@ interface Sentence {
   sounds: Map<Token, string>;
   /** Keyboards capitalise the first word by themselves, so that one does not count. */
   usesCapitals: boolean;
-  usesLowerCase: boolean;
+  /** Even "At" and "The" have capitals. */
+  isTitleCase: boolean;
   /** A client's message, in which few words are names. */
   isQuestion: boolean;
 }
@@ -42,7 +43,7 @@ type Reading = Pick<NameSaid, 'same' | 'near' | 'unsure'> & { weight: number };
 const has = (token: Token | undefined, ...tags: Tag[]): boolean =>
   token?.tags.some((tag) => tags.includes(tag)) ?? false;
 
-/** Neither the word table nor the services know it. */
+/** It is no word of the table, and names no service or barber. */
 const isFree = (token: Token | undefined): boolean => token?.tags.length === 0;
 
 const isFirstName = ({ roster, sounds }: Sentence, token: Token | undefined): boolean =>
@@ -97,16 +98,16 @@ function asClient(sentence: Sentence, stretch: Stretch, same: Named[]): Reading 
   if (isSurname && isFirstName(sentence, before) && runTogether(sentence, before, first)) {
     return guess(GUESS.afterAFirstName);
   }
-  // Surnames are often plain words, as in "how long".
-  const placed = isWellPlaced(sentence, stretch);
-  if (isFree(first) && (placed || !isSurname)) return { same, near: [], weight: 1 };
   const isTableWord = first.tags.some((tag) => tag !== 'services');
   if (isSurname && isTableWord && !has(before, 'title')) return null;
-  if (placed) return guess(GUESS.alsoAWord);
-  // "Will Friday at 3?" may or may not be about Will.
-  return sentence.isQuestion && first.opening
-    ? { ...guess(GUESS.alsoAWord), same: [], near: same }
-    : null;
+  const certain = { same, near: [], weight: 1 };
+  if (isWellPlaced(sentence, stretch)) return isFree(first) ? certain : guess(GUESS.alsoAWord);
+
+  // Out of place, a name may be a plain word: "how long?", "Will Friday do?", "an hour max?".
+  if (isSurname) return null;
+  if (isFree(first) && (first.opening || !sentence.isQuestion)) return certain;
+  const worthAsking = sentence.isQuestion && (first.opening || isFree(first));
+  return worthAsking ? { ...guess(GUESS.alsoAWord), same: [], near: same } : null;
 }
 
 function asStranger(sentence: Sentence, stretch: Stretch): Reading | null {
@@ -142,7 +143,7 @@ function withWordAsSurname(sentence: Sentence, stretch: Stretch): Reading | null
   const { last: surname } = stretch;
   const words = stretch.words.slice(0, -1);
   const last = words[words.length - 1];
-  const standsOut = surname.capital && !surname.pause && sentence.usesLowerCase;
+  const standsOut = surname.capital && !surname.pause && !sentence.isTitleCase;
   if (!last || !standsOut || surname.key.length < 3 || has(surname, 'trade')) return null;
   const start = read(sentence, { ...stretch, words, last, after: surname });
   const near = nearlyLike(sentence.roster, soundsOf(sentence, stretch.words));
@@ -191,8 +192,10 @@ export function nameTerms(
   const usesCapitals = tokens.some(
     ({ capital, opening, key }) => capital && !opening && key !== 'i',
   );
-  const usesLowerCase = tokens.some(({ raw, suffix }) => !suffix && /^[a-z]/.test(raw));
-  const sentence = { roster, sounds, usesCapitals, usesLowerCase, isQuestion };
+  const isTitleCase = tokens.some(
+    (token) => token.capital && !token.opening && has(token, 'at', 'the', 'and'),
+  );
+  const sentence = { roster, sounds, usesCapitals, isTitleCase, isQuestion };
   const mayBeAName = (token: Token): boolean =>
     !isDigits(token.key) &&
     (isFree(token) || has(token, 'alsoName') || roster.bySound.has(sounds.get(token) ?? ''));

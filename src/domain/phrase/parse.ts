@@ -52,16 +52,16 @@ export function parsePhrase(text: string, book: Phrasebook, now: WallTime): Phra
 
   // Every sense of every word goes into the chart, and the best reading then picks among them.
   const { tokens, chart } = lookUp(text, book.lexicon);
-  const services = serviceTerms(tokens, chart, book.menu, book.lexicon);
-  for (const { from, to } of services)
-    tokens.slice(from, to).forEach(({ tags }) => tags.push('services'));
   for (const term of [
-    ...services,
-    ...nameTerms(tokens, book.clients, text.includes('?')),
+    ...serviceTerms(tokens, chart, book.menu, book.lexicon),
     ...barberTerms(tokens, book.barbers),
   ]) {
     chart[term.from]?.push(term);
+    tokens.slice(term.from, term.to).forEach(({ tags }) => tags.push(term.tag));
   }
+  // Names come last, since a word that nothing else knows is likely to be one.
+  for (const term of nameTerms(tokens, book.clients, text.includes('?')))
+    chart[term.from]?.push(term);
   applyRules(chart, GRAMMAR, { now, today: dayOf(now), monthFirst: book.monthFirst });
   const reading = bestReading(chart, tokens);
 

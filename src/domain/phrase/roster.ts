@@ -52,7 +52,7 @@ export const soundingLike = (roster: Roster, said: readonly string[]): Named[] =
         .map(({ person }) => person);
 
 const isClose = (a: string, b: string): boolean =>
-  distance(a, b) <= Math.floor(Math.min(a.length, b.length) / 4);
+  distance(a, b) <= (Math.min(a.length, b.length) + 1) / 4;
 
 /** Everyone with this first name whose surname is a slip away, or is not in the book at all. */
 export function nearlyLike(roster: Roster, [first, ...rest]: readonly string[]): Named[] {

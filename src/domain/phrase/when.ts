@@ -51,6 +51,22 @@ function hourOf({ hour, minute, exact, part }: TimeSaid, opening: number): numbe
   return FIRST_HOUR[part] + ((hour - FIRST_HOUR[part] + 24) % 12);
 }
 
+const WAKING_HOURS = { from: 6, until: 22 };
+
+/** In "I work in the morning, can I come at 4?", the morning says nothing of the time. */
+function partFor(
+  parts: readonly Term<'dayPart'>[],
+  date?: Term,
+  time?: TimeSaid,
+): PartOfDay | undefined {
+  const fitting = parts.filter(({ value, from, to }) => {
+    if (!time || from === date?.to || to === date?.from) return true;
+    const hour = hourOf({ ...time, part: value }, 0);
+    return hour >= WAKING_HOURS.from && hour < WAKING_HOURS.until;
+  });
+  return fitting.pop()?.value;
+}
+
 /** The last date said, unless it only repeats the weekday of an earlier one. */
 function chooseDate(dates: readonly Term<'date'>[]): Term<'date'> | undefined {
   const last = dates[dates.length - 1];
@@ -90,7 +106,7 @@ export function whenOf({ terms, replaced }: Said, week: Week, now: WallTime): [W
   const weeks = tagged(terms, 'weeksAhead');
   const date = chooseDate(dates.filter(({ value }) => !Number.isNaN(value.day)));
   const time = times.pop();
-  const part = date?.value.part ?? tagged(terms, 'dayPart').pop()?.value;
+  const part = date?.value.part ?? partFor(tagged(terms, 'dayPart'), date, time?.value);
 
   function timeOn(day: Day): TimeOfDay | null {
     if (!time) return null;
@@ -107,11 +123,9 @@ export function whenOf({ terms, replaced }: Said, week: Week, now: WallTime): [W
 
   const full =
     date && completed(date.value, replaced.get(date), weeks[weeks.length - 1]?.value, today);
-  const day = full
-    ? rolledOn(full, timeOn(full.day), now)
-    : time
-      ? (time.value.day ?? today)
-      : null;
+  // A time alone is today's, but not beside a date that could not be read.
+  const implied = time && dates.length + weeks.length === 0 ? (time.value.day ?? today) : null;
+  const day = full ? rolledOn(full, timeOn(full.day), now) : implied;
   const unused = [
     ...times,
     ...dates.filter(

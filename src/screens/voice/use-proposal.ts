@@ -53,7 +53,7 @@ export function useProposal(phrase: Phrase | null): Proposal | null {
     serviceIds = [],
     ...rest
   } = { ...phrase, ...fixes };
-  const day = rest.day ?? (time === null ? null : today);
+  const day = rest.day ?? (fixes.time === undefined ? null : today);
 
   const profile = useRead(readProfile, client?.kind === 'known' ? client.id : '');
   const wantsUsual = !fixes.serviceIds && (phrase?.usual || serviceIds.length === 0);

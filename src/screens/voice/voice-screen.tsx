@@ -21,6 +21,9 @@ import { useDictation } from './use-dictation';
 import { useProposal, type Proposal } from './use-proposal';
 import { Examples, PhraseField, Transcript } from './words';
 
+// A phrase that is still being typed has not failed.
+const SETTLED_MS = 3000;
+
 function openForm({ client, day, time, lines, barberId, freeBarberId }: Proposal): void {
   const barber = barberId ?? freeBarberId;
   openNewAppointment({
@@ -48,10 +51,12 @@ export function VoiceScreen(): ReactNode {
   const words = { text: heard?.text ?? texts[0] ?? '', unmatched: heard?.unmatched ?? [] };
 
   const misheard =
-    !listening && !typing && heard !== null && (heard.day === null || heard.unmatched.length > 0);
+    !listening && heard !== null && (heard.day === null || heard.unmatched.length > 0);
   useEffect(() => {
-    if (misheard) track({ name: 'voice_parse_failed' });
-  }, [misheard, track]);
+    if (!misheard) return;
+    const timer = setTimeout(() => track({ name: 'voice_parse_failed' }), SETTLED_MS);
+    return () => clearTimeout(timer);
+  }, [misheard, texts, track]);
 
   function confirm(): void {
     stop();

@@ -92,7 +92,7 @@ export const en: WordTable = {
     before: 'before',
     title: 'mr, mrs, ms, miss, mister, dr, doctor, named, name is, my name',
     lead: `book, book in, put, put down, put in, add, schedule, pencil, pencil in, squeeze,
-      squeeze in, fit, fit in, slot in, mark down, for, client, customer, called, this is, um, uh,
+      squeeze in, fit, fit in, slot in, mark down, for, client, customer, called, this is, its, um, uh,
       ok, okay, so, got, have, appointment, booking`,
     greeting: 'hi, hey, hello, hiya, yo, dear',
     newClient: 'new client, new customer, new guy, new girl, new lady, new kid, first timer',
