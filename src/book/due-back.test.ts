@@ -81,6 +81,13 @@ describe('who is due back', () => {
     expect(latenessOf([0, 180, 360], 360, 547)).toMatchObject({ daysLate: 7, drifted: false });
   });
 
+  test('the count reaches an old client behind many newer ones who are not due', async () => {
+    await regular('Ana', [30, 51, 72]);
+    for (let other = 0; other < 70; other++) await regular('Came once', [5]);
+    expect(await shop.read(countDueBack, { today: TODAY, upTo: 1 })).toBe(1);
+    expect(await shop.read(countDueBack, { today: TODAY, upTo: 2 })).toBe(1);
+  });
+
   test('problematic and deleted clients are never suggested', async () => {
     await regular('Rude', [30, 51, 72], { rating: 'problematic' });
     await shop.run(deleteClient, { id: await regular('Gone', [30, 51, 72]), cancelFuture: false });

@@ -38,12 +38,15 @@ const CANDIDATES = `
 type Candidate = Omit<ClientSummary, 'deleted'> &
   Pick<DueClient, 'lastDay' | 'spent'> & { place: number; days: string };
 
+const CLIENTS_PER_FIND = 20;
+const EVERYONE = 1_000_000;
+
 /** Goes through the clients, newest first and in growing pages, until `enough` are found overdue. */
 async function findOverdue(tx: Tx, today: Day, enough: number): Promise<DueClient[]> {
   const quietSince = stampOf(tx.instant - QUIET_DAYS * DAY_MS);
   const found: DueClient[] = [];
   let before = Number.MAX_SAFE_INTEGER;
-  for (let size = 64; found.length < enough; size *= 2) {
+  for (let size = enough * CLIENTS_PER_FIND; found.length < enough; size *= 2) {
     const page = await tx.all<Candidate>(CANDIDATES, [today, quietSince, before, size]);
     for (const { place, days, lastDay, spent, id, name, phone, rating } of page) {
       const lateness = latenessOf(JSON.parse(days) as Day[], lastDay, today);
@@ -58,7 +61,7 @@ async function findOverdue(tx: Tx, today: Day, enough: number): Promise<DueClien
 
 /** Overdue clients with nothing booked: the most valuable first, and those who drifted away last. */
 export async function listDueBack(tx: Tx, today: Day): Promise<DueClient[]> {
-  return (await findOverdue(tx, today, Infinity)).sort(
+  return (await findOverdue(tx, today, EVERYONE)).sort(
     (a, b) => Number(a.drifted) - Number(b.drifted) || b.spent - a.spent || a.daysLate - b.daysLate,
   );
 }
