@@ -1,3 +1,4 @@
+import { asLines } from './import/tidy';
 import type { Client, ClientSummary } from './model';
 import { phoneKey } from './phone-key';
 import { fold } from './text';
@@ -10,9 +11,12 @@ const wordsOf = (name: string): string[] => fold(name).split(' ');
 const isWithin = (part: readonly string[], whole: readonly string[]): boolean =>
   part.every((word) => whole.some((own) => own === word || (word.length === 1 && own[0] === word)));
 
+/** Counts letters and accents. */
+const fullness = (name: string): number => name.normalize('NFD').replace(/[ ,.]/g, '').length;
+
 /** The fuller name, and the first record's phone if it has one. */
 export const likelyIdentity = (a: ClientSummary, b: ClientSummary): Identity => ({
-  name: b.name.normalize('NFD').length > a.name.normalize('NFD').length ? b.name : a.name,
+  name: fullness(b.name) > fullness(a.name) ? b.name : a.name,
   phone: a.phone ?? b.phone,
 });
 
@@ -25,12 +29,12 @@ export function merged(a: Client, b: Client, { name, phone }: Identity): Client 
   const otherPhones = [a.phone, b.phone].filter(
     (own) => own && phoneKey(own) !== phoneKey(phone ?? ''),
   );
-  const notes = new Set([a.notes.trim(), b.notes.trim(), ...otherNames, ...otherPhones]);
+
   return {
     ...a,
     name,
     phone,
-    notes: [...notes].filter(Boolean).join('\n'),
+    notes: asLines([a.notes.trim(), b.notes.trim(), ...otherNames, ...otherPhones]),
     rating: a.rating === 'none' ? b.rating : a.rating,
     contactRef: a.contactRef ?? b.contactRef,
     createdAt: a.createdAt < b.createdAt ? a.createdAt : b.createdAt,

@@ -5,7 +5,7 @@ import {
   type KnownEvents,
   type PlannedAppointment,
 } from '../../domain/import/event-plan';
-import { clipped } from '../../domain/import/names';
+import { clipped } from '../../domain/import/tidy';
 import { tally, type Tally } from '../../domain/import/outcomes';
 import { mapPaced } from '../../domain/import/pace';
 import type { Step } from '../../domain/progress';

@@ -7,7 +7,7 @@ import {
   type ToShop,
   type Zones,
 } from './calendar-time';
-import { tidy } from './names';
+import { tidy } from './tidy';
 
 export interface Moment {
   /** On its own zone's clock. */
@@ -94,8 +94,11 @@ export function readEntry(block: string, zones: Zones): Entry {
     cancelled: /^cancelled/i.test(text('status')),
     start,
     minutes,
-    rules: event.getAllProperties('rrule').map((rule) => rule.getFirstValue() as Rule),
-    added: moments('rdate'),
+    // Some calendars copy the series' repeat onto a changed occurrence.
+    rules: replaces
+      ? []
+      : event.getAllProperties('rrule').map((rule) => rule.getFirstValue() as Rule),
+    added: replaces ? [] : moments('rdate'),
     excluded: moments('exdate'),
     replaces,
     onward: !!event.getFirstProperty('recurrence-id')?.getFirstParameter('range'),

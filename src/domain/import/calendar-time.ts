@@ -78,7 +78,7 @@ export function startsOf(
   rule: Rule,
   first: WallTime,
   { from, to }: { from: WallTime; to: WallTime },
-  isPast: (local: WallTime, utc: WallTime) => boolean,
+  isAfter: (local: WallTime, utc: WallTime) => boolean,
 ): WallTime[] {
   if (rule.interval > MAX_INTERVAL) throw new RangeError('The repeat is too sparse');
   const { until } = rule;
@@ -90,12 +90,17 @@ export function startsOf(
   const canSkip = !rule.count && (rule.freq === 'DAILY' || rule.freq === 'WEEKLY');
   const skipped = canSkip ? Math.max(0, Math.floor((from - first) / period) - 1) * period : 0;
   const bounded = Object.assign(rule.clone(), { until: timeAt(Math.min(to, last + DAY)) });
-  const iterator = new BoundedIterator({ rule: bounded, dtstart: timeAt(first + skipped) });
+  const dtstart = timeAt(first + skipped);
+  const iterator = new BoundedIterator({ rule: bounded, dtstart });
 
   const starts: WallTime[] = [];
-  for (let next = iterator.next(); next; next = iterator.next()) starts.push(wallOf(next));
+  // ical.js moves a yearly 29 February to 1 March, where the standard skips it.
+  const isAnniversary = rule.freq === 'YEARLY' && Object.keys(rule.parts).length === 0;
+  for (let next = iterator.next(); next; next = iterator.next()) {
+    if (!isAnniversary || next.day === dtstart.day) starts.push(wallOf(next));
+  }
   const inUtc = until?.zone === ICAL.Timezone.utcTimezone;
   return starts.filter(
-    (start) => start < last - DAY || !(inUtc ? isPast(start, last) : start > last),
+    (start) => start < last - DAY || !(inUtc ? isAfter(start, last) : start > last),
   );
 }

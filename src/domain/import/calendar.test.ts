@@ -116,6 +116,7 @@ test.each([
   ['20270129', 'FREQ=MONTHLY;BYDAY=-1FR;COUNT=2', [], '01-29 02-26'],
   ['20270119', 'FREQ=MONTHLY;BYDAY=TU;BYSETPOS=3;COUNT=2', [], '01-19 02-16'],
   ['20200601', 'FREQ=YEARLY', [], '06-01'],
+  ['20240229', 'FREQ=YEARLY', [], ''],
 ])('from %s, %s', async (date, rule, more, dates) => {
   const starts = await startsIn(calendar(series(`${date}T100000`, rule, ...more)));
   expect(starts.map((start) => start.slice(5, 10)).join(' ')).toBe(dates);

@@ -4,7 +4,7 @@ import { at, DAY, dayFrom, dayOf, isoDay, partsOf, type Day } from '../time';
 import { inShop, readEntry, type Entry, type Moment } from './calendar-entry';
 import { startsOf, zonesOf, type Zones } from './calendar-time';
 import { checkCount, FileFault } from './limits';
-import { isGarbled, tidy } from './names';
+import { isGarbled, tidy } from './tidy';
 import { mapPaced } from './pace';
 
 export const ID_PREFIX = 'ics-';
@@ -50,7 +50,7 @@ function momentsIn(entry: Entry, window: Span, zones: Zones): Moment[] {
   const { start, minutes, rules, added } = entry;
   // Two zones' clocks are never this far apart.
   const reach = { from: window.start - minutes - 2 * DAY, to: window.end + 2 * DAY };
-  const repeats = (entry.replaces ? [] : rules).flatMap((rule) =>
+  const repeats = rules.flatMap((rule) =>
     startsOf(rule, start.local, reach, (local, utc) => start.toShop(local) > zones('UTC')(utc)),
   );
   return [start, ...repeats.map((local) => ({ ...start, local })), ...added].filter(
@@ -87,6 +87,9 @@ function occurrencesOf(
   });
 }
 
+// Giving up on a repeat costs as much as finding this many events, so it counts toward the limit.
+const ENDLESS_WEIGHT = 1000;
+
 const unreadable = (block: string): CalendarEvent => ({
   title: tidy(/^SUMMARY[^:\n]*:(.*)/im.exec(block)?.[1] ?? ''),
   fault: 'badEvent',
@@ -120,16 +123,19 @@ export async function readCalendar(
   });
 
   const found: Occurrence[] = [];
+  let endless = 0;
   await mapPaced(entries, pace && between(pace, 0.5, 1), (entry) => {
-    const { title, uid, replaces } = entry;
+    const { title, uid, rules, added } = entry;
+    const isSeries = rules.length + added.length > 0;
     try {
-      const own = occurrencesOf(entry, (!replaces && changes.get(uid)) || [], window, zones);
+      const own = occurrencesOf(entry, (isSeries && changes.get(uid)) || [], window, zones);
       if (own.length > 0 && isGarbled(title)) faulty.push({ title, fault: 'garbled' });
       else found.push(...own);
     } catch {
+      endless++;
       faulty.push({ title, fault: 'badEvent' });
     }
-    checkCount(found.length);
+    checkCount(found.length + endless * ENDLESS_WEIGHT);
   });
   return [...found.sort((a, b) => a.start - b.start), ...faulty];
 }

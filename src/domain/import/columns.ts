@@ -8,6 +8,7 @@ export const ROLES = [
   'notes',
   'alias',
   'dialCode',
+  'areaCode',
   'rating',
   'blocked',
   'skip',
@@ -56,8 +57,9 @@ const HEADINGS: [Heading, RegExp][] = [
   ],
   [
     'phone',
-    /phone|mobile|whats|\b(?:tel|tele[fm]\w+|tlf|tlfno|tfno|telf|tlm|fones?|fono|cell?|celular\w*|movil\w*|mob|zap)\b/,
+    /phone|mobile|whats|\b(?:tel|tele[fm]\w+|tlf|tlfno|tfno|telf|tlm|fones?|fono|cell?|celular\w*|movil\w*|mob|zap)\b|^(?:landline|fi[jx]o|particular)$/,
   ],
+  ['areaCode', /^(?:area code|ddd|lada|codigo area)$/],
   ['rating', /^(?:rating|valoracion|avaliacao)$/],
   ['blocked', /^(?:is )?(?:blocked|blacklisted|bloquead[oa])$/],
   ['nameOrPhone', /^(?:number|numero|num|no|n)$/],
@@ -74,7 +76,9 @@ type Rows = readonly (readonly string[])[];
 
 const isText = (cell: string): boolean => /[a-z\u00c0-\ud7ff]/i.test(cell) && !cell.includes('@');
 const isName = (cell: string): boolean =>
-  isText(cell) && !/[:;!=<>{}]/.test(cell) && cell.split(' ').length <= 6;
+  isText(cell) && !/[;!=<>{}]/.test(cell) && cell.split(/ (?=[a-z])/i).length <= 6;
+
+const isOneWord = (cell: string): boolean => !cell.includes(' ');
 
 function mostly(rows: Rows, column: number, test: (cell: string) => boolean): boolean {
   const cells = rows.flatMap((row) => row[column] || []);
@@ -92,7 +96,7 @@ export function headerScore(row: readonly string[], below: Rows): number {
   return leads ? headings.filter((heading) => heading !== 'skip').length : 0;
 }
 
-/** With no header: the first text is the name, more text before the phone is the surname, and the rest is notes. */
+/** With no header: the first text is the name, a surname may follow before the phone, and the rest is notes. */
 export function rolesByContent(rows: Rows, width: number): Role[] {
   const roles = Array.from({ length: width }, (_, column): Role => {
     if (mostly(rows, column, looksLikePhone)) return 'phone';
@@ -101,7 +105,8 @@ export function rolesByContent(rows: Rows, width: number): Role[] {
   const name = roles.findIndex((role, column) => role === 'notes' && mostly(rows, column, isName));
   if (name < 0) return roles;
   roles[name] = 'name';
-  if (roles[name + 1] === 'notes' && roles.includes('phone', name)) roles[name + 1] = 'surname';
+  if (roles[name + 1] === 'notes' && roles.includes('phone', name) && mostly(rows, name, isOneWord))
+    roles[name + 1] = 'surname';
   return roles;
 }
 
@@ -112,7 +117,7 @@ export function rolesByHeader(header: readonly string[], rows: Rows): Role[] {
   const isSurname = (column: number): boolean =>
     /^apelido/i.test(header[column] ?? '') &&
     !has('surname') &&
-    mostly(rows, headings.indexOf(has('given') ? 'given' : 'name'), (cell) => !cell.includes(' '));
+    mostly(rows, headings.indexOf(has('given') ? 'given' : 'name'), isOneWord);
 
   const roles = headings.map((heading, column): Role => {
     if (heading === 'given' || heading === 'middle') return 'name';

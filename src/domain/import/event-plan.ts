@@ -5,7 +5,7 @@ import { MAX_LENGTH, MAX_LINES } from '../schemas';
 import { fold } from '../text';
 import { DAY, dayOf, type Day } from '../time';
 import { isAllDay, isUsable, type CalendarEvent, type Occurrence } from './calendar';
-import { asLines, clipped } from './names';
+import { asLines, clipped } from './tidy';
 import type { Outcome } from './outcomes';
 import type { Title } from './titles';
 

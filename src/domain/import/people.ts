@@ -3,7 +3,7 @@ import { phoneKey } from '../phone-key';
 import { isMobile, readPhone } from '../phones';
 import { MAX_LENGTH } from '../schemas';
 import { fold } from '../text';
-import { asLines, clipped, isGarbledName, tidy } from './names';
+import { asLines, clipped, isGarbledName, tidy } from './tidy';
 
 export interface LabelledPhone {
   label: string;
@@ -32,6 +32,7 @@ export interface Candidate {
   remark?: 'unreadPhone' | 'clipped';
 }
 
+const MAX_PHONES = 10;
 const NO_CHAT = /fax|pager|assistant/i;
 const MOBILE = /mob|cel|m[oó]v|iphone|whats/i;
 const EXPONENT = /^\d(?:[.,]\d+)?E\+?\d+$/i;
@@ -79,7 +80,7 @@ function bestPhone(phones: readonly LabelledPhone[], country: string): string | 
 export function candidateOf(person: Person, country: string): Candidate {
   const fullName = tidy(person.name);
   const name = clipped(fullName, MAX_LENGTH.clientName);
-  const phones = reachable(person.phones);
+  const phones = reachable(person.phones).slice(0, MAX_PHONES);
   const phone = bestPhone(phones, country);
   // A landline must not quietly stand in for a mobile that Excel has ruined.
   const ruined = (phone ? phones.slice(0, 1) : phones).find(({ number }) => EXPONENT.test(number));

@@ -4,7 +4,8 @@ import { readCalendar, type CalendarEvent } from './calendar';
 import { decode } from './decode';
 import { FileFault, MAX_FILE_MB } from './limits';
 import type { Person } from './people';
-import { peopleIn, readTable, type Table } from './table';
+import { readTable, type Table } from './table';
+import { peopleIn } from './table-people';
 import { readCards } from './vcard';
 
 export type Contents = { people: Person[]; table?: Table } | { events: CalendarEvent[] };

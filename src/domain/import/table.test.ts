@@ -57,6 +57,8 @@ test.each([
   ['Quién;Teléfono\nJosé Gil;612345678', 'José Gil'],
   ['1,José,Gil,612345678,2020-01-03', 'José Gil'],
   ['612345678;Gil, José', 'Gil, José'],
+  ['José Gil Soto - 612 34 56 78', 'José Gil Soto'],
+  ['Clientes\nJosé: +34612345678', 'José'],
 ])('columns are found in %j', async (content, name) => {
   expect(await clientsIn(content)).toEqual([[name, '+34612345678', '']]);
 });
@@ -76,7 +78,10 @@ test('a foreign number is read without its +, but a short mistyped one is not se
   ]);
 });
 
-test('a country code in its own column is used', async () => {
+test('a country or area code in its own column is used', async () => {
+  expect(await clientsIn('Nome;CPF;DDD;Celular\nRui;12345678901;11;987654321', 'BR')).toEqual([
+    ['Rui', '+5511987654321', ''],
+  ]);
   expect(
     await clientsIn('Name,Country code,Phone\nRui,351,912345678\nAl,+44,07400 123456'),
   ).toEqual([

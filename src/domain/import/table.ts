@@ -1,11 +1,9 @@
 import Papa from 'papaparse';
-import type { Rating } from '../model';
 import { unguard } from '../spreadsheet';
-import { fold } from '../text';
 import { headerScore, rolesByContent, rolesByHeader, type Role } from './columns';
 import { checkCount, FileFault } from './limits';
-import { asLines, isGarbledName } from './names';
-import { looksLikePhone, type Person } from './people';
+import { isGarbledName } from './tidy';
+import { looksLikePhone } from './people';
 
 export interface Table {
   /** Empty when the file has no header. */
@@ -112,48 +110,3 @@ export function readTable(text: string): Table {
   checkEncoding(table);
   return table;
 }
-
-const RATING_WORDS: [Rating, RegExp][] = [
-  ['vip', /^vip$/],
-  ['reliable', /^(?:reliable|de confianza|confiavel)$/],
-  ['problematic', /^problematic[oa]?$/],
-];
-const YES = /^(?:y|yes|true|1|s[ií]|sim|verdadero|verdadeiro)$/i;
-
-function personIn(row: readonly string[], { header, roles }: Table): Person {
-  const cells: Partial<Record<Role, string[]>> = {};
-  const labels: string[] = [];
-  roles.forEach((role, column) => {
-    const cell = row[column];
-    if (!cell) return;
-    (cells[role] ??= []).push(cell);
-    if (role !== 'phone') return;
-    // Google puts each number's kind in the column before it.
-    const isLabelled = /^phone.*(?:label|type)$/i.test(header[column - 1] ?? '');
-    labels.push((isLabelled ? row[column - 1] : header[column]) ?? '');
-  });
-  const {
-    name = [],
-    surname = [],
-    phone = [],
-    notes = [],
-    alias,
-    dialCode,
-    rating,
-    blocked,
-  } = cells;
-  const code = /^\+?(\d{1,3})$/.exec(dialCode?.[0] ?? '')?.[1];
-  return {
-    name: [...name, ...surname].join(' ') || (alias?.[0] ?? ''),
-    phones: phone.map((number, index) => ({
-      label: labels[index] ?? '',
-      number: code && /^(?!00)[\d ().-]+$/.test(number) ? `+${code} ${number}` : number,
-    })),
-    notes: asLines(notes),
-    rating: blocked?.some((cell) => YES.test(cell))
-      ? 'problematic'
-      : rating && RATING_WORDS.find(([, words]) => words.test(fold(rating.join())))?.[0],
-  };
-}
-
-export const peopleIn = (table: Table): Person[] => table.rows.map((row) => personIn(row, table));

@@ -2,7 +2,7 @@
 import { wellFormed } from '../text';
 import { decode } from './decode';
 import { checkCount, FileFault } from './limits';
-import { asLines } from './names';
+import { asLines } from './tidy';
 import type { Person } from './people';
 
 interface Property {

@@ -43,6 +43,7 @@ export const importText = catalogue('import', {
   surname: { en: 'Last name', es: 'Apellidos', pt: 'Sobrenome' },
   alias: { en: 'Name if missing', es: 'Nombre si falta', pt: 'Nome se faltar' },
   dialCode: { en: 'Country code', es: 'Prefijo del país', pt: 'Código do país' },
+  areaCode: { en: 'Area code', es: 'Código de área', pt: 'DDD' },
   rating: { en: 'Rating', es: 'Valoración', pt: 'Avaliação' },
   blocked: { en: 'Blocked', es: 'Bloqueado', pt: 'Bloqueado' },
   skip: { en: 'Leave out', es: 'Omitir', pt: 'Ignorar' },

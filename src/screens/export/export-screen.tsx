@@ -10,7 +10,7 @@ import { useText } from '../../i18n/use-text';
 import { Button } from '../../ui/button';
 import { Choice } from '../../ui/chip';
 import { Labelled } from '../../ui/field';
-import { Section, SideBySide } from '../../ui/layout';
+import { Inline, Section } from '../../ui/layout';
 import { CheckRow } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { Progress } from '../../ui/states';
@@ -104,7 +104,7 @@ export function ExportScreen(): ReactNode {
             onChange={setPeriod}
           />
           {period === 'otherDates' && (
-            <SideBySide>
+            <Inline gap="md" wrap>
               <Labelled label={t('from')}>
                 <DateChip
                   label={t('from')}
@@ -119,7 +119,7 @@ export function ExportScreen(): ReactNode {
                   onChange={(to) => setPicked({ from: Math.min(days.from, to), to })}
                 />
               </Labelled>
-            </SideBySide>
+            </Inline>
           )}
         </Section>
       )}

@@ -3,6 +3,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { importEvents, knownEvents } from '../../book/import/events';
 import { isUsable } from '../../domain/import/calendar';
 import { planEvents, type CalendarImport, type PlannedEvent } from '../../domain/import/event-plan';
+import { asLines } from '../../domain/import/tidy';
 import { importText } from '../../i18n/text/import';
 import { importFaultText } from '../../i18n/text/import-faults';
 import { useText } from '../../i18n/use-text';
@@ -54,7 +55,7 @@ export function CalendarPreview({ title, calendar, children }: CalendarPreviewPr
       : outcome === 'new' && t('timeOff');
     return {
       title: name,
-      detail: [when(event), what].filter(Boolean).join('\n'),
+      detail: asLines([when(event), what]),
       problem: remark && why(remark),
     };
   }

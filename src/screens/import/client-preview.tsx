@@ -1,5 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
 import { importClients, knownClients } from '../../book/import/clients';
+import { excerpt } from '../../domain/import/tidy';
 import { outcomesOf, type Source } from '../../domain/import/outcomes';
 import { mapPaced } from '../../domain/import/pace';
 import { candidateOf, type Candidate, type Person } from '../../domain/import/people';
@@ -35,9 +36,6 @@ interface ClientPreviewProps {
   candidates: readonly Candidate[];
   children: ReactNode;
 }
-
-const excerpt = (notes: string): string =>
-  notes.replace(/\s+/g, ' ').replace(/^(.{30,}?) .*/, '$1…');
 
 export function ClientPreview({
   title,

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { ROLES, type Role } from '../../domain/import/columns';
+import { excerpt } from '../../domain/import/tidy';
 import type { Table } from '../../domain/import/table';
 import { importText } from '../../i18n/text/import';
 import { useText } from '../../i18n/use-text';
@@ -13,8 +14,6 @@ interface ColumnsSheetProps {
   table: Table;
   onAnswer: (roles: Role[] | null) => void;
 }
-
-const SHOWN_CHARACTERS = 40;
 
 /** Lets the owner say what each column holds. Columns with nothing in them are left out. */
 export function ColumnsSheet({ table, onAnswer }: ColumnsSheetProps): ReactNode {
@@ -43,7 +42,7 @@ export function ColumnsSheet({ table, onAnswer }: ColumnsSheetProps): ReactNode 
             <Column key={column} gap="xs">
               <Row
                 title={title}
-                detail={samples[column].slice(0, SHOWN_CHARACTERS)}
+                detail={excerpt(samples[column])}
                 value={t(role)}
                 tone={role === 'skip' ? 'muted' : undefined}
                 onPress={() => setOpen(open === column ? null : column)}

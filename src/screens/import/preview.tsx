@@ -2,14 +2,16 @@ import { LegendList } from '@legendapp/list/react-native';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useMemo, useState, type ReactNode } from 'react';
 import type { Written } from '../../book/book';
+import { asLines } from '../../domain/import/tidy';
 import { OUTCOMES, tally, type Outcome, type Tally } from '../../domain/import/outcomes';
 import type { Step } from '../../domain/progress';
 import { importText } from '../../i18n/text/import';
 import { useText } from '../../i18n/use-text';
 import { Button } from '../../ui/button';
 import { Icon } from '../../ui/icon';
+import { Column } from '../../ui/layout';
 import { Row } from '../../ui/row';
-import { Screen } from '../../ui/screen';
+import { FLOATING_CLEARANCE, Screen } from '../../ui/screen';
 import { Progress } from '../../ui/states';
 import { showToast } from '../../ui/toast';
 import { useTrack } from '../shared/analytics';
@@ -92,7 +94,7 @@ export function Preview<Item extends { remark?: string }>({
     return (
       <Row
         title={name}
-        detail={[detail, note].filter(Boolean).join('\n')}
+        detail={asLines([detail, note])}
         trailing={!!note && <Icon glyph={TriangleAlert} tone="accent" size={20} />}
       />
     );
@@ -133,13 +135,14 @@ export function Preview<Item extends { remark?: string }>({
         estimatedItemSize={59}
         maintainVisibleContentPosition={false}
         ListHeaderComponent={
-          <>
+          <Column>
             {children}
             {counts.overLimit > 0 && <LimitNotice onUpgrade={upgrade} />}
             <TallyTabs counts={counts} value={tab} onChange={setChosen} />
-          </>
+          </Column>
         }
         style={{ flex: 1 }}
+        contentContainerStyle={{ paddingBottom: FLOATING_CLEARANCE }}
       />
     </Screen>
   );

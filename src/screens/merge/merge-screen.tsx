@@ -10,6 +10,7 @@ import { useText } from '../../i18n/use-text';
 import { ask } from '../../ui/ask';
 import { Button } from '../../ui/button';
 import { Section } from '../../ui/layout';
+import { Tag } from '../../ui/marks';
 import { Row } from '../../ui/row';
 import { FLOATING_CLEARANCE, goBack, Screen } from '../../ui/screen';
 import { Empty } from '../../ui/states';
@@ -72,7 +73,8 @@ export function MergeScreen(): ReactNode {
   }): ReactNode => (
     <Row
       title={`${a.name} + ${b.name}`}
-      detail={dotted(t(shared), show(a.phone), shared === 'sameName' && show(b.phone))}
+      detail={dotted(show(a.phone), shared === 'sameName' && show(b.phone))}
+      trailing={<Tag label={t(shared)} />}
       onPress={() => merge(a.id, b.id)}
     />
   );

@@ -10,6 +10,11 @@ export const tidy = (text: string): string =>
 
 export const clipped = (text: string, max: number): string => wellFormed(text.slice(0, max)).trim();
 
+const EXCERPT_LENGTH = 26;
+
+export const excerpt = (text: string): string =>
+  tidy(text.length > EXCERPT_LENGTH ? `${clipped(text, EXCERPT_LENGTH)}…` : text);
+
 /** Each distinct part that is not empty, on its own line. */
 export const asLines = (parts: readonly (string | false | null | undefined)[]): string =>
   [...new Set(parts)].filter(Boolean).join('\n');
