@@ -54,13 +54,16 @@ export const soundingLike = (roster: Roster, said: readonly string[]): Named[] =
 const isClose = (a: string, b: string): boolean =>
   distance(a, b) <= (Math.min(a.length, b.length) + 1) / 4;
 
-/** Everyone with this first name whose surname is a slip away, or is not in the book at all. */
-export function nearlyLike(roster: Roster, [first, ...rest]: readonly string[]): Named[] {
-  return entriesFor(roster, first)
-    .filter(
-      ({ sounds }) =>
-        sounds.every((sound) => sound === first || rest.includes(sound)) ||
-        rest.every((said) => sounds.some((sound) => isClose(said, sound))),
-    )
-    .map(({ person }) => person);
+/** Everyone whose full name is a slip away, or who is in the book under part of it. */
+export function nearlyLike(roster: Roster, [first = '', ...rest]: readonly string[]): Named[] {
+  const sameFirstName = entriesFor(roster, first).filter(
+    ({ sounds }) =>
+      sounds.every((sound) => sound === first || rest.includes(sound)) ||
+      rest.every((said) => sounds.some((sound) => isClose(said, sound))),
+  );
+  // A different ending is a different person: Mario is not María.
+  const sameSurname = entriesFor(roster, rest.at(-1)).filter(
+    ({ sounds: [own = ''] }) => own !== first && own.at(-1) === first.at(-1) && isClose(own, first),
+  );
+  return [...sameFirstName, ...sameSurname].map(({ person }) => person);
 }

@@ -19,7 +19,7 @@ import { dotted, useNaming } from '../shared/naming';
 import { useShop } from '../shared/shop';
 import { Part } from './part';
 
-const CANDIDATES_SHOWN = 4;
+const CANDIDATES_SHOWN = 3;
 
 interface Props<Client> {
   client: Client;

@@ -22,6 +22,7 @@ import { pickTime } from '../shared/time-picker';
 import { ClientPart } from './client-part';
 import { OtherTimes } from './other-times';
 import { Part } from './part';
+import { Reply } from './reply';
 import type { Proposal } from './use-proposal';
 
 function ServicesPart({ lines, isUsual, fix }: Proposal): ReactNode {
@@ -60,7 +61,7 @@ function ServicesPart({ lines, isUsual, fix }: Proposal): ReactNode {
   );
 }
 
-export function Preview(proposal: Proposal): ReactNode {
+export function Preview({ withReply, ...proposal }: Proposal & { withReply: boolean }): ReactNode {
   const t = useText(voiceText);
   const today = useToday();
   const format = useFormat();
@@ -99,6 +100,7 @@ export function Preview(proposal: Proposal): ReactNode {
       />
       <OtherTimes {...proposal} />
       <ServicesPart {...proposal} />
+      {withReply && <Reply {...proposal} />}
       <BarberChoice
         nobodyLabel={t('anyBarber')}
         value={barberId}

@@ -16,7 +16,6 @@ import { useNow } from '../shared/clock';
 import { openNewAppointment } from '../shared/routes';
 import { FaultNotice } from './fault-notice';
 import { Preview } from './preview';
-import { Reply } from './reply';
 import { useDictation } from './use-dictation';
 import { useProposal, type Proposal } from './use-proposal';
 import { Examples, PhraseField, Transcript } from './words';
@@ -96,14 +95,7 @@ export function VoiceScreen(): ReactNode {
           <Transcript {...words} listening={listening} onPress={() => type(words.text)} />
         )}
       </Column>
-      {proposal ? (
-        <>
-          <Preview {...proposal} />
-          {typing && <Reply {...proposal} />}
-        </>
-      ) : (
-        <Examples />
-      )}
+      {proposal ? <Preview {...proposal} withReply={typing} /> : <Examples />}
     </Screen>
   );
 }

@@ -94,7 +94,7 @@ export const en: WordTable = {
     lead: `book, book in, put, put down, put in, add, schedule, pencil, pencil in, squeeze,
       squeeze in, fit, fit in, slot in, mark down, for, client, customer, called, this is, its, um, uh,
       ok, okay, so, got, have, appointment, booking`,
-    greeting: 'hi, hey, hello, hiya, yo, dear',
+    greeting: 'hi, hey, hello, hiya, yo, sup, wassup, howdy, dear',
     newClient: 'new client, new customer, new guy, new girl, new lady, new kid, first timer',
     particle: '',
     alsoName: 'april, may, june, august, jan, mark, will',
@@ -112,7 +112,8 @@ export const en: WordTable = {
       no problem, no worries, no rush, may i, may we, i may, you may, he may, it may, that may,
       may be, may work, i will, we will, you will, he will, she will, they will, it will, that will,
       this will, will you, will it, will that, will there, will i, will be, will do, will work,
-      will suit, mark it, mark me, mark him, mark her, mark that, the bill, i am,
+      will suit, mark it, mark me, mark him, mark her, mark that, the bill, i am, hope you, hope you're,
+     
       last week, last time, last night`,
     filler: `a bit, able, afraid, again, ah, ahead, all, alright, already, always, am, another, any,
       anyone, anything, anytime, anyway, appointments, appt, are, arrange, as, asap, ask, asked,
@@ -154,15 +155,15 @@ export const en: WordTable = {
     // Spellings that no rule explains
     [/^sean$/, 'shawn'], [/^geo(?=f)/, 'je'], [/^mac(?=...)/, 'mc'], [/^muh/, 'moh'],
     // Consonants. A capital is a sound with no letter of its own.
-    [/ph(?=en$)/, 'v'], [/ph/g, 'f'], [/^th(?=om|er)|th(?=ony)/, 't'], [/ch(?=[rl]|ael|ol)/g, 'k'],
+    [/ph(?=en$)/, 'v'], [/ph|v$/g, 'f'], [/^th(?=om|er)|th(?=ony)|dt/, 't'], [/ch(?=[rl]|ol)/g, 'k'],
     [/ach(?=$|ar)/, 'ak'], [/c(?=[eiy])|z/g, 's'], [/ch/g, 'C'], [/[cq]/g, 'k'], [/x/g, 'ks'],
-    [/dt/g, 't'], [/([^st])h/g, '$1'], [/g(?=[eiy])/g, 'j'],
+    [/mps/, 'ms'], [/eigh$/, 'ee'], [/([^st])h/g, '$1'], [/(?!^gi)g(?=[eiy])/g, 'j'],
     // Vowels. The ending of Danielle keeps her apart from Daniel.
-    [/([^aeiou])\1e$/, '$1E'], [/([^aeiouy]{2})e$/, '$1'], [/^([^aeiou]+)(ey|ae)$/, '$1ai'],
-    [/(ey|ee|ie)$|y/g, 'i'], [/e[eai](?=.)/g, 'I'], [/([ao])w/g, '$1u'], [/ew|oo|ou/g, 'u'],
-    [/oa([^n])$/, 'o$1e'], [/ai(.)$/, 'a$1e'], [/(.)\1/g, '$1'],
+    [/lle$/, 'L'], [/([^aeiouy]{2})e$/, '$1'], [/^([^aeiou]+)(ey|ae)$/, '$1ai'],
+    [/(..)(ae|ea)l$/, '$1el'], [/(ey|ee|ie)$|y/g, 'i'], [/e[eai](?=.)/g, 'I'], [/([ao])w/g, '$1u'],
+    [/ew|oo|ou/g, 'u'], [/oa([^n])$/, 'o$1e'], [/ai(.)$/, 'a$1e'], [/(.)\1/g, '$1'],
     // An unstressed vowel could be any: Connor, Conner; Donovan, Donavan.
-    [/th[ae]?rine?$/, 'thrin'], [/([aeiouI][^aeiou]+|i)[aeio]([dnr])$/, '$1e$2'],
-    [/([aeiouI][^aeiou]+)[aio](?=[^aeiou]+e[dnr]$)/, '$1e'], [/jer$/, 'ger'],
+    [/th[ae]?rine?$/, 'thrin'], [/([aeiouI][^aeiou]+|i)[aeio]([dknr])$/, '$1e$2'],
+    [/([aeiouI][^aeiou]+)[aio](?=[^aeiou]+e[dknr]$)/, '$1e'],
   ],
 };

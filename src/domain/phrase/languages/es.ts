@@ -138,9 +138,9 @@ export const es: WordTable = {
     'alisado', 'keratina, queratina', 'manicura', 'pedicura', 'tratamiento', 'trenzas', 'diseño',
   ],
   sounds: [
-    [/ph/g, 'f'], [/ch(?=r)/g, 'k'], [/t?ch|tx|sh/g, 'C'], [/h/g, ''], [/c(?=[eiy])|z/g, 's'],
-    [/qu(?=[ei])|[cq]/g, 'k'], [/g(?=[ei])|^x/g, 'j'], [/gu(?=[ei])/g, 'g'], [/v/g, 'b'],
-    [/^(y|ll)(?=[aeiou])/, 'j'], [/ll(?=[aeiou])|y/g, 'i'], [/x$/, 's'], [/m$/, 'n'],
-    [/(.)\1/g, '$1'],
+    [/^m[ou]ham+[ae]d/, 'mohamed'], [/ph/g, 'f'], [/ch(?=r|ol|ael)/g, 'k'], [/[st]?ch|tx|sh/g, 'C'],
+    [/h/g, ''], [/c(?=[eiy])|z|x$/g, 's'], [/qu(?=[ei])|[cq]/g, 'k'], [/g(?=[ei])|^x/g, 'j'],
+    [/gu(?=[ei])/g, 'g'], [/v/g, 'b'], [/^(y|ll)(?=[aeiou])/, 'j'], [/ll(?=[aeiou])|y/g, 'i'],
+    [/m$/, 'n'], [/(.)\1/g, '$1'],
   ],
 };

@@ -136,11 +136,14 @@ export const pt: WordTable = {
     'pigmentação', 'relaxamento', 'selagem', 'massagem', 'manicure', 'tratamento', 'desenho',
   ],
   sounds: [
-    [/ph/g, 'f'], [/ch(?=r)/g, 'k'], [/[cs]h|x/g, 'X'], [/(^|[^ln])h/g, '$1'], [/[cp]t/g, 't'],
+    // Consonants
+    [/ph/g, 'f'], [/ch(?=r|ol|ael)/g, 'k'], [/[cs]h/g, 'x'], [/(^|[^ln])h/g, '$1'], [/[cgp]t/g, 't'],
     [/c(?=[eiy])|z/g, 's'], [/qu(?=[ei])|[cq]/g, 'k'], [/y/g, 'i'], [/g(?=[ei])/g, 'j'],
-    [/^u(?=[ei])|w/g, 'v'], [/(.)\1/g, '$1'], [/m$/, 'n'], [/id$/, 'i'],
-    [/uan$/, 'ua'], [/ou/g, 'o'],
-    [/ng(?=t)/, 'n'], [/ei(?=[rX]|$)/g, 'e'], [/e(?=[^aeiou]i|o[^aeiou])|e$/g, 'i'],
-    [/oel/, 'uel'], [/di(?=[sm])/, 'd'],
+    [/aw/g, 'au'], [/^u(?=[ei])|w/g, 'v'], [/(.)\1/g, '$1'], [/m$/, 'n'],
+    // Sounds that are swallowed or slipped in: David, Isaque, Kauan, Sousa, Edison
+    [/id$/, 'i'], [/ke$/, 'k'], [/uan$/, 'ua'], [/ou/g, 'o'], [/ei(?=[rx]|$)/g, 'e'],
+    [/di(?=[sm])/, 'd'],
+    // An unstressed e is said as i, and an o as u.
+    [/e(?=[^aeiou]i|o[^aeiou])|e$/g, 'i'], [/o(?=el|s$)/, 'u'],
   ],
 };
