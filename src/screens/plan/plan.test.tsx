@@ -4,6 +4,11 @@ import { testVendors } from '../../../test/vendors';
 
 const SOON = { timeout: 20_000 };
 
+const hear = (phrase) => async (_, onWords) => {
+  onWords([phrase]);
+  return null;
+};
+
 async function book(name, phone) {
   await tap('New appointment');
   await type('Client’s name or phone', name);
@@ -37,12 +42,15 @@ test('the main flows send no name, phone, note or transcript, and nothing after 
   const send = jest.spyOn(analytics, 'send');
   await backend.setCondition('offline');
   const app = await launchApp({
-    ports: { billing, analytics },
+    ports: { billing, analytics, speech: { listen: hear('Wendell wants the blorptastic') } },
     async fill(shop) {
       for (let number = 1; number <= 48; number++) await shop.client(`Client ${number}`);
     },
   });
 
+  await tap('Voice booking');
+  await screen.findAllByText(/blorptastic/);
+  await tap('Back');
   await tap('Clients', 'tab');
   await tap('Add a client');
   await type('Name', 'Ximena Wolff');
@@ -53,18 +61,21 @@ test('the main flows send no name, phone, note or transcript, and nothing after 
   await book('Yorick Vance', '+12025550102');
   await tap('Upgrade');
   await tap('Start 7-day free trial');
-  await waitFor(async () => expect(await queued(app)).toBe(3), SOON);
+  await waitFor(async () => expect(await queued(app)).toBe(4), SOON);
   expect(await analytics.captured()).toEqual([]);
 
   await backend.setCondition('online');
   act(() => app.system.resumeAt('2027-01-14T08:01'));
   await waitFor(async () => expect(await queued(app)).toBe(0), SOON);
   expect((await analytics.captured()).map(({ name, fields }) => `${name} ${fields}`)).toEqual([
+    'voice_parse_failed {}',
     'appointment_created {"count":1}',
     'limit_hit {"limit":"clients"}',
     'upgrade_started {}',
   ]);
-  expect(JSON.stringify(send.mock.calls)).not.toMatch(/ximena|zebedee|yorick|202555010|talc/i);
+  expect(JSON.stringify(send.mock.calls)).not.toMatch(
+    /wendell|blorp|ximena|zebedee|yorick|202555010|talc/i,
+  );
 
   await tap('Back');
   await tap('Back');
