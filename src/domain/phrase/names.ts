@@ -1,6 +1,17 @@
 import type { Token } from './lexicon';
 import { nearlyLike, soundingLike, type Roster } from './roster';
-import type { Named, NameSaid, Tag, Term } from './terms';
+import {
+  has,
+  isFirstName,
+  isFree,
+  isWellPlaced,
+  runTogether,
+  sentenceOf,
+  soundsOf,
+  type Sentence,
+  type Stretch,
+} from './sentence';
+import type { Named, NameSaid, Term } from './terms';
 import { isDigits } from './words';
 
 const LONGEST_NAME = 5;
@@ -14,68 +25,7 @@ const GUESS = {
   capitalised: 0.8,
 };
 
-/** A name is expected after these, and possible after the end of a time or service. */
-const INTRODUCERS: Tag[] = ['title', 'lead', 'newClient', 'correction', 'with', 'greeting'];
-const ENDINGS: Tag[] = ['oclock', 'next', 'services', 'usual'];
-
-interface Sentence {
-  roster: Roster;
-  sounds: Map<Token, string>;
-  /** Keyboards capitalise the first word by themselves, so that one does not count. */
-  usesCapitals: boolean;
-  /** Even "At" and "The" have capitals. */
-  isTitleCase: boolean;
-  /** A client's message, in which few words are names. */
-  isQuestion: boolean;
-}
-
-/** Some words in a row, and those on either side of them. */
-interface Stretch {
-  words: Token[];
-  first: Token;
-  last: Token;
-  before?: Token;
-  after?: Token;
-}
-
 type Reading = Pick<NameSaid, 'same' | 'near' | 'unsure'> & { weight: number };
-
-const has = (token: Token | undefined, ...tags: Tag[]): boolean =>
-  token?.tags.some((tag) => tags.includes(tag)) ?? false;
-
-/** It is no word of the table, and names no service or barber. */
-const isFree = (token: Token | undefined): boolean => token?.tags.length === 0;
-
-const isFirstName = ({ roster, sounds }: Sentence, token: Token | undefined): boolean =>
-  token !== undefined && (has(token, 'alsoName') || roster.firstNames.has(sounds.get(token) ?? ''));
-
-/** Whether nothing in the writing parts two neighbours. A repeated word is a stammer. */
-function runTogether({ usesCapitals }: Sentence, left?: Token, right?: Token): boolean {
-  if (!left || !right || right.pause || left.key === right.key) return false;
-  return left.capital === right.capital || (left.capital && !usesCapitals);
-}
-
-/** Whether it stands where a name would: "book april", but not "in april" or "any chance". */
-function isWellPlaced({ isQuestion }: Sentence, { first, before }: Stretch): boolean {
-  if (has(before, ...INTRODUCERS)) return true;
-  if (has(first, 'lead')) return false;
-  if (first.capital && !first.opening) return !has(before, 'of', 'in', 'this', 'next');
-  return !isQuestion && (first.pause || !before?.quiet || has(before, ...ENDINGS));
-}
-
-/** Leaves out "de" and "da", and rejoins a name heard as two words: "Mc Allister". */
-function soundsOf({ roster, sounds }: Sentence, words: readonly Token[]): string[] {
-  const heard: string[] = [];
-  words.forEach((word, index) => {
-    if (has(word, 'particle')) return;
-    const before = words[index - 1];
-    const joinable = before && !has(before, 'particle') && isFree(word) && word.key.length > 2;
-    const joined = joinable ? roster.soundOf(before.key + word.key) : '';
-    if (roster.bySound.has(joined)) heard.splice(-1, 1, joined);
-    else heard.push(sounds.get(word) ?? '');
-  });
-  return heard;
-}
 
 /** The clients whose name this is. "Mike P" is short for Mike Petrakis. */
 function clientsCalled(sentence: Sentence, { words, last, after }: Stretch): Named[] {
@@ -89,7 +39,7 @@ function clientsCalled(sentence: Sentence, { words, last, after }: Stretch): Nam
 }
 
 function asClient(sentence: Sentence, stretch: Stretch, same: Named[]): Reading | null {
-  const { words, first, last, before } = stretch;
+  const { words, first, last, before, after } = stretch;
   const guess = (weight: number): Reading => ({ same, near: [], unsure: true, weight });
   // "Tom Beard" is a name, and "Tom beard" a booking if no other service is said.
   if (words.length > 1) return { same, near: [], weight: words.length + (last.capital ? 1 : 0.2) };
@@ -101,13 +51,16 @@ function asClient(sentence: Sentence, stretch: Stretch, same: Named[]): Reading 
   const isTableWord = first.tags.some((tag) => tag !== 'services');
   if (isSurname && isTableWord && !has(before, 'title')) return null;
   const certain = { same, near: [], weight: 1 };
+  const question = { ...guess(GUESS.alsoAWord), same: [], near: same };
+  // A surname that opens small talk may be a plain word: "Long time no see".
+  if (isSurname && first.opening && has(after, 'filler', 'lead', 'later')) return question;
   if (isWellPlaced(sentence, stretch)) return isFree(first) ? certain : guess(GUESS.alsoAWord);
 
-  // Out of place, a name may be a plain word: "how long?", "Will Friday do?", "an hour max?".
+  // So may any name that is out of place: "how long?", "Will Friday do?", "an hour max?".
   if (isSurname) return null;
   if (isFree(first) && (first.opening || !sentence.isQuestion)) return certain;
   const worthAsking = sentence.isQuestion && (first.opening || isFree(first));
-  return worthAsking ? { ...guess(GUESS.alsoAWord), same: [], near: same } : null;
+  return worthAsking ? question : null;
 }
 
 function asStranger(sentence: Sentence, stretch: Stretch): Reading | null {
@@ -188,44 +141,26 @@ export function nameTerms(
   roster: Roster,
   isQuestion: boolean,
 ): Term<'name'>[] {
-  const sounds = new Map(tokens.map((token) => [token, roster.soundOf(token.key)]));
-  const usesCapitals = tokens.some(
-    ({ capital, opening, key }) => capital && !opening && key !== 'i',
-  );
-  const isTitleCase = tokens.some(
-    (token) => token.capital && !token.opening && has(token, 'at', 'the', 'and'),
-  );
-  const sentence = { roster, sounds, usesCapitals, isTitleCase, isQuestion };
-  const mayBeAName = (token: Token): boolean =>
+  const sentence = sentenceOf(tokens, roster, isQuestion);
+  const mayStart = (token: Token): boolean =>
     !isDigits(token.key) &&
-    (isFree(token) || has(token, 'alsoName') || roster.bySound.has(sounds.get(token) ?? ''));
+    (isFree(token) ||
+      has(token, 'alsoName') ||
+      roster.bySound.has(sentence.sounds.get(token) ?? ''));
+  const mayFollow = (token: Token): boolean =>
+    mayStart(token) || token.capital || has(token, 'particle') || token.key.length === 1;
 
   const terms: Term<'name'>[] = [];
   tokens.forEach((first, from) => {
-    if (!mayBeAName(first)) return;
+    if (!mayStart(first)) return;
     for (let to = from + 1; to <= from + LONGEST_NAME; to++) {
-      const last = tokens[to - 1];
-      if (
-        !last ||
-        !(mayBeAName(last) || last.capital || has(last, 'particle') || last.key.length === 1)
-      )
-        break;
-      const stretch = {
-        words: tokens.slice(from, to),
-        first,
-        last,
-        before: tokens[from - 1],
-        after: tokens[to],
-      };
+      const [before, last, after] = [tokens[from - 1], tokens[to - 1], tokens[to]];
+      if (!last || !mayFollow(last)) break;
+      const stretch = { words: tokens.slice(from, to), first, last, before, after };
       const reading = read(sentence, stretch);
-      if (reading)
-        terms.push({
-          tag: 'name',
-          value: nameSaid(sentence, stretch, reading),
-          from,
-          to,
-          weight: reading.weight,
-        });
+      if (!reading) continue;
+      const value = nameSaid(sentence, stretch, reading);
+      terms.push({ tag: 'name', value, from, to, weight: reading.weight });
     }
   });
   return terms;

@@ -23,6 +23,9 @@ export type Grammar = Map<Tag, { rule: Rule; index: number }[]>;
 
 /** The bias of a rule that should give way to any other use of its words. */
 export const RELUCTANT = -0.7;
+/** These only break a tie between two readings of the same words. */
+export const WINS_TIES = 0.1;
+export const LOSES_TIES = -0.1;
 
 /**
  * Terms that follow `pattern` make a term of `tag`, unless `build` returns false. It weighs what

@@ -47,6 +47,8 @@ const SHOPS = {
       'Mr Beard at 4 cut': 'Ed Beard',
       'beard at 4': null,
       'how long is a cut?': null,
+      'Long time no see': 'which: Ben Long',
+      'Danial Cho at 4': 'which: Daniel Cho',
       'can it take an hour max?': 'which: Max Roth',
       'Hi John, anything at 4?': 'which: John Ames',
       'Hi John, it’s Maria. Anything at 4?': 'Maria Bell',

@@ -1,6 +1,6 @@
 import { partsOf, startOfMonth, type Day } from '../../time';
 import { dayInMonth, dayOfMonthFrom, pickInMonth, weekdayFrom } from '../calendar';
-import { RELUCTANT, rule, type Calendar, type Rule } from '../rules';
+import { LOSES_TIES, RELUCTANT, rule, type Calendar, type Rule } from '../rules';
 import type { DateSaid, Numeral, Values } from '../terms';
 
 type Month = Values['month'];
@@ -52,7 +52,7 @@ export const DATE_RULES: Rule[] = [
     'dayOfMonth',
     ['day', 'dayOfMonth'],
     ([, day]) => !day.pause && asDay(day, 'labelled'),
-    -0.3,
+    LOSES_TIES,
   ),
 
   rule('year', ['number'], ([{ value }], calendar) => nearYear(value, calendar)),
@@ -71,7 +71,7 @@ export const DATE_RULES: Rule[] = [
     'date',
     ['the', 'dayOfMonth'],
     ([, day], calendar) => !isEveryday(day) && comingDay(day, calendar),
-    -0.05,
+    LOSES_TIES,
   ),
   rule(
     'date',
@@ -128,7 +128,7 @@ export const DATE_RULES: Rule[] = [
       value >= 1 &&
       value <= 12 &&
       dateIn({ month: value }, day.value, calendar),
-    -0.1,
+    LOSES_TIES,
   ),
   rule('date', ['holiday'], ([date], calendar) =>
     dateIn({ month: Math.floor(date / 100) }, date % 100, calendar),

@@ -1,4 +1,4 @@
-import { rule, type Rule } from '../rules';
+import { rule, WINS_TIES, type Rule } from '../rules';
 
 export const PEOPLE_AND_SERVICE_RULES: Rule[] = [
   // Mr Beard
@@ -11,8 +11,8 @@ export const PEOPLE_AND_SERVICE_RULES: Rule[] = [
   rule('services', ['services', 'and', 'services'], ([first, , rest]) => ({
     ids: [...first.ids, ...rest.ids],
   })),
-  // The bias keeps "a las diez para una barba" from being ten to one.
-  rule('services', ['to', 'article', 'services'], ([, , services]) => services, 0.1),
+  // "A las diez para una barba" is not ten to one.
+  rule('services', ['to', 'article', 'services'], ([, , services]) => services, WINS_TIES),
 
   // two people
   rule('idiom', ['number', 'counted'], () => 'counted', -3),

@@ -1,6 +1,6 @@
 import { partsOf, startOfWeek, weekdayOf, type Day } from '../../time';
 import { dayOfMonthFrom, shifted, weekdayFrom } from '../calendar';
-import { RELUCTANT, rule, type Rule } from '../rules';
+import { LOSES_TIES, RELUCTANT, rule, WINS_TIES, type Rule } from '../rules';
 import type { DateSaid, Values } from '../terms';
 
 type Length = Values['length'];
@@ -30,7 +30,7 @@ export const RELATIVE_DATE_RULES: Rule[] = [
   rule('date', ['daysAhead'], ([ahead], { today }) => ({ day: today + ahead })),
   // tonight, tomorrow morning
   rule('date', ['partOfToday'], ([part], { today }) => ({ day: today, part })),
-  rule('date', ['date', 'part'], ([date, part]) => ({ ...date, part }), -0.1),
+  rule('date', ['date', 'part'], ([date, part]) => ({ ...date, part }), LOSES_TIES),
 
   // Friday, this Friday, next Friday, el viernes que viene, Friday after next, last Friday
   rule('date', ['weekday'], ([weekday], { today }) => ({
@@ -48,7 +48,7 @@ export const RELATIVE_DATE_RULES: Rule[] = [
     'date',
     ['weekday', 'next'],
     ([weekday], { today }) => ({ day: weekdayFrom(today + 1, weekday), by: 'weekday' }),
-    -0.1,
+    LOSES_TIES,
   ),
   rule('date', ['weekday', 'afterNext'], ([weekday], { today }) => ({
     day: weekdayFrom(today + 1, weekday) + 7,
@@ -111,7 +111,7 @@ export const RELATIVE_DATE_RULES: Rule[] = [
     'date',
     ['in', 'length', 'the?', 'weekday'],
     ([, length, , weekday], { today }) => weeksOn(today, length, weekday),
-    0.1,
+    WINS_TIES,
   ),
   rule(
     'date',

@@ -1,6 +1,6 @@
 import { dayOf, timeOf, type WallTime } from '../../time';
 import type { PartOfDay } from '../languages/table';
-import { RELUCTANT, rule, type Calendar, type Rule } from '../rules';
+import { LOSES_TIES, RELUCTANT, rule, WINS_TIES, type Calendar, type Rule } from '../rules';
 import type { TimeSaid, Values } from '../terms';
 
 const sure = (time: TimeSaid): TimeSaid => ({ ...time, unsure: false });
@@ -78,7 +78,7 @@ export const TIME_RULES: Rule[] = [
         fits && { ...hour, minute: value, unsure: sign === '-' || (sign === '.' && value % 5 > 0) }
       );
     },
-    0.05,
+    WINS_TIES,
   ),
   // 10:30:00
   rule(
@@ -115,20 +115,20 @@ export const TIME_RULES: Rule[] = [
   // five in the afternoon, in the afternoon at five
   rule('dayPart', ['during', 'part'], ([, part]) => part),
   rule('time', ['time', 'during?', 'part'], ([time, , part]) => during(time, part)),
-  rule('time', ['during?', 'part', 'time'], ([, part, time]) => during(time, part), -0.05),
+  rule('time', ['during?', 'part', 'time'], ([, part, time]) => during(time, part), LOSES_TIES),
 
-  rule('time', ['now'], (_, { now }) => ({ ...clockAt(now), unsure: true }), -0.3),
+  rule('time', ['now'], (_, { now }) => ({ ...clockAt(now), unsure: true }), LOSES_TIES),
   // in half an hour, two hours from now
-  rule('time', ['in', 'length'], ([, length], calendar) => fromNow(length, calendar), 0.05),
+  rule('time', ['in', 'length'], ([, length], calendar) => fromNow(length, calendar), WINS_TIES),
   rule('time', ['length', 'later'], ([length], calendar) => fromNow(length, calendar)),
 
   // 3 or 4 pm, 3-4 pm, from ten to eleven
-  rule('time', ['time', 'or', 'time'], ([first, , second]) => firstOf(first, second), -0.1),
+  rule('time', ['time', 'or', 'time'], ([first, , second]) => firstOf(first, second), LOSES_TIES),
   rule(
     'time',
     ['time', 'sign', 'time'],
     ([first, sign, second]) => sign === '-' && firstOf(first, second),
-    -0.1,
+    LOSES_TIES,
   ),
   rule('time', ['between', 'time', 'until', 'time'], ([, first, , second]) =>
     sure(firstOf(first, second)),
