@@ -5,6 +5,7 @@ import { withSearchKeys } from '../src/book/clients';
 import { insert } from '../src/book/rows';
 import * as model from '../src/domain/model';
 import { MAX_PRICE } from '../src/domain/money';
+import { MESSAGE_KINDS } from '../src/domain/outbox';
 import { stampOf } from '../src/domain/time';
 import { PARTS_OF_DAY } from '../src/domain/waitlist';
 
@@ -56,7 +57,7 @@ const COLUMNS = {
   paymentMethod: oneOf(model.PAYMENT_METHODS),
   seriesId: fc.uuid(),
   'exceptions.kind': oneOf(['off', 'open']),
-  'outbox.kind': oneOf(['reminder', 'moved', 'cancelled', 'late']),
+  'outbox.kind': oneOf(MESSAGE_KINDS),
   serviceIds: fc.array(fc.uuid(), { maxLength: 3 }),
   days: fc.uniqueArray(day, { minLength: 1, maxLength: 4 }).map((all) => all.sort((a, b) => a - b)),
   partOfDay: oneOf(PARTS_OF_DAY),

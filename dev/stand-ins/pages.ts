@@ -3,7 +3,7 @@
 import { openAsync, type DB } from '@op-engineering/op-sqlite';
 
 // Every connection shares one worker, so short statements let the app's own in between.
-const PAGES_AT_ONCE = 128;
+const PAGES_AT_ONCE = 16;
 
 async function withConnection<Output>(
   name: string,

@@ -14,6 +14,8 @@ const PRAGMAS = [
   // A deleted client's details must not linger in free pages or temporary files.
   'secure_delete = ON',
   'temp_store = MEMORY',
+  // 16 MB. A phone's default of 2 would not hold one index of a large book during a restore.
+  'cache_size = -16000',
 ];
 
 /** Opens the book, bringing it up to this release. A failure leaves the file as it was. */

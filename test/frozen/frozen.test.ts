@@ -45,6 +45,7 @@ describe.each(releases)('release %s', (release) => {
     const [opened, restored] = [await openShop({ file: thaw() }), await openShop()];
     await restoreText(restored, backup);
     expect(await restored.read(dumpEveryTable)).toEqual(await opened.read(dumpEveryTable));
+    expect(await schemaOf(restored)).toEqual(await schemaOf(opened));
     const friday = day('2027-01-08');
     expect(await restored.read(bookingsOn, { from: friday, to: friday })).toMatchObject([
       {

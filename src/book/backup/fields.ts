@@ -53,7 +53,7 @@ export const money: Field<number> = {
 
 export const wallTime: Field<number> = {
   read: parsed(
-    (text) => parseIsoWall(text.length > 16 ? text.replace(/:00(\.0+)?$/, '') : text),
+    (text) => parseIsoWall(text.replace(' ', 'T').replace(/^(.{16}):00(\.0+)?$/, '$1')),
     v.number(),
   ),
   write: (column) => `replace(substr(datetime(${column} * 60, 'unixepoch'), 1, 16), ' ', 'T')`,
@@ -69,13 +69,15 @@ export const timeOfDay: Field<number> = {
   write: (column) => `printf('%02d:%02d', (${column}) / 60, (${column}) % 60)`,
 };
 
+const AS_STORED = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/;
+const ISO = /^([12]\d{3}-\d\d-\d\d)[T ](\d\d:\d\d(?::\d\d(?:\.\d+)?)?)(?:Z|([+-]\d\d):?(\d\d))?$/;
+
 function parseStamp(text: string): Stamp | null {
-  if (!/^[12]\d{3}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)?$/.test(text)) return null;
+  if (AS_STORED.test(text)) return Number.isNaN(Date.parse(text)) ? null : text;
   // Stamps are UTC, so one with no zone must not be read in the phone's.
-  const inUtc = text.endsWith('Z');
-  const instant = Date.parse(inUtc || /[+-]\d\d:\d\d$/.test(text) ? text : `${text}Z`);
-  if (Number.isNaN(instant)) return null;
-  return inUtc && text.length === 24 ? text : stampOf(instant);
+  const [, date, time, hours = '+00', minutes = '00'] = ISO.exec(text) ?? [];
+  const instant = date ? Date.parse(`${date}T${time}${hours}:${minutes}`) : NaN;
+  return Number.isNaN(instant) ? null : stampOf(instant);
 }
 
 export const stamp = plain(parsed(parseStamp, v.string()));

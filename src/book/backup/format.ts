@@ -1,7 +1,7 @@
 // The backup file, field by field. Export and restore both follow this one description.
 import * as v from 'valibot';
 import { LANGUAGES, STATUSES, type Settings } from '../../domain/model';
-
+import { MESSAGE_KINDS } from '../../domain/outbox';
 import * as rules from '../../domain/schemas';
 import { templateSchema } from '../../domain/templates';
 import { DAY } from '../../domain/time';
@@ -189,7 +189,7 @@ export const LISTS: Record<string, Part> = {
     table: 'outbox',
     fields: {
       appointmentId: id,
-      kind: plain(v.picklist(['reminder', 'moved', 'cancelled', 'late'])),
+      kind: plain(v.picklist(MESSAGE_KINDS)),
       queuedAt: stamp,
     },
     key: ['appointmentId'],

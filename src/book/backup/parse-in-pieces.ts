@@ -1,3 +1,4 @@
+import { getBOMEncoding, TextDecoder as Decoder } from '@exodus/bytes/encoding-lite.js';
 import type { Step } from '../../domain/progress';
 import { BadBackup } from './fault';
 
@@ -25,7 +26,7 @@ function decode(decoder: TextDecoder, piece: Uint8Array): string {
 }
 
 /**
- * What `JSON.parse` gives for an object in UTF-8, without seconds of frozen screen on a large one.
+ * What `JSON.parse` gives for an object in a file, without seconds of frozen screen on a large one.
  * The items of its lists are parsed a piece at a time. The outline around them is parsed last.
  */
 export async function parseInPieces(
@@ -33,7 +34,7 @@ export async function parseInPieces(
   step: Step,
   pieceBytes = PIECE_BYTES,
 ): Promise<Record<string, unknown>> {
-  const decoder = new TextDecoder('utf-8', { fatal: true });
+  const decoder = new Decoder(getBOMEncoding(bytes) ?? 'utf-8', { fatal: true });
   const lists: unknown[][][] = [];
   let batches: unknown[][] | null = null;
   let outline = '';

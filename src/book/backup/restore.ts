@@ -20,16 +20,28 @@ interface Source {
   onProgress: OnProgress;
 }
 
+/** Building an index once writes far fewer pages than keeping it up through every row. */
+async function withoutIndexes(tx: Tx, work: () => Promise<void>): Promise<void> {
+  const indexes = await tx.all<{ name: string; sql: string }>(
+    `SELECT name, sql FROM sqlite_schema WHERE type = 'index' AND sql IS NOT NULL`,
+  );
+  for (const { name } of indexes) await tx.run(`DROP INDEX ${name}`);
+  await work();
+  for (const { sql } of indexes) await tx.run(sql);
+}
+
 async function replaceRecords(tx: Tx, source: Source): Promise<void> {
   const advance = counting(source.onProgress, source.rowCount);
   const tables = BOOK_TABLES.filter((table) => table !== 'settings');
-  for (const table of [...tables].reverse()) await tx.run(`DELETE FROM ${table}`);
-  for (const table of tables) {
-    await source.pour(table, async (rows) => {
-      await insert(tx, table, rows);
-      advance(rows.length);
-    });
-  }
+  await withoutIndexes(tx, async () => {
+    for (const table of [...tables].reverse()) await tx.run(`DELETE FROM ${table}`);
+    for (const table of tables) {
+      await source.pour(table, async (rows) => {
+        await insert(tx, table, rows);
+        advance(rows.length);
+      });
+    }
+  });
   // An opt-out stays, and so does a skipped guide.
   const { analyticsOn, guideDone } = await readSettings(tx);
   await updateSettings(tx, {
