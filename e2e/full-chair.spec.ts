@@ -61,7 +61,7 @@ test('waitlist: someone added on a full day is offered a cancelled time, and boo
 }) => {
   await app.openSample();
   await app.tap(/^Friday,? 15 January/);
-  await expect(app.control('Day sheet')).toBeAttached();
+  await expect(app.control(/^Remind/)).toBeAttached();
   await expect(app.control(/waitlist|waiting/i)).toHaveCount(0);
   await showBarber(app, 'Marco');
   await app.tap('Add to waitlist');
@@ -128,6 +128,7 @@ test('waitlist: a new client joins from a clash, and the entry ends with its mor
 test('day sheet: a barber gets their day or week, with no phones or notes', async ({ app }) => {
   await app.openSample();
   await showBarber(app, 'Nia');
+  await app.tap('More for this day');
   await app.tap('Day sheet');
   await expect(app.text(/^Nia · /)).toBeVisible();
   await app.tap('Send to Nia');

@@ -25,6 +25,7 @@ test('hours with a break after closing are refused, and time off leaves the agen
   app,
 }) => {
   await app.openWith((shop) => shop.hours('10:00', '19:00', ['15:00', '16:00']));
+  await app.tap('More for this day');
   await app.tap('Time off');
   await pickTime(app, 'Until', '12:00');
   await app.type('Reason (optional)', 'Dentist');

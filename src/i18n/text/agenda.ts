@@ -23,6 +23,8 @@ export const agendaText = catalogue('agenda', {
   fromDayBefore: { en: 'From the day before', es: 'Del día anterior', pt: 'Do dia anterior' },
   showTimeline: { en: 'Show the timeline', es: 'Ver por columnas', pt: 'Ver em colunas' },
   showList: { en: 'Show the list', es: 'Ver la lista', pt: 'Ver a lista' },
+  everyone: { en: 'All', es: 'Todos', pt: 'Todos' },
+  moreForDay: { en: 'More for this day', es: 'Más opciones del día', pt: 'Mais opções do dia' },
   week: { en: 'Week', es: 'Semana', pt: 'Semana' },
   daySheet: { en: 'Day sheet', es: 'Hoja del día', pt: 'Folha do dia' },
 

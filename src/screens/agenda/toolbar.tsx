@@ -1,32 +1,23 @@
-import { router } from 'expo-router';
-import CheckCheck from 'lucide-react-native/icons/check-check';
-import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import Coffee from 'lucide-react-native/icons/coffee';
 import Columns3 from 'lucide-react-native/icons/columns-3';
-import Hourglass from 'lucide-react-native/icons/hourglass';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import List from 'lucide-react-native/icons/list';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
-import { isUnmarked } from '../../domain/takings';
-import { dayOf, isoDay } from '../../domain/time';
 import { agendaText } from '../../i18n/text/agenda';
 import { useText } from '../../i18n/use-text';
-import { openSheet } from '../../ui/ask';
+import { ask, openSheet } from '../../ui/ask';
 import { IconButton } from '../../ui/button';
 import { Chip, ChipStrip } from '../../ui/chip';
 import { Column, Inline, Rule } from '../../ui/layout';
 import { Dot } from '../../ui/marks';
-import { CheckRow } from '../../ui/row';
+import { CheckRow, Row } from '../../ui/row';
 import { Sheet } from '../../ui/sheet';
 import { space } from '../../ui/theme';
-import { useNow } from '../shared/clock';
-import { addException } from '../shared/exception-sheet';
+import { useNaming } from '../shared/naming';
 import { useShop } from '../shared/shop';
-import { CloseDaySheet } from './close-day-sheet';
-import { LateSheet } from './late-sheet';
-import { RemindChip } from './remind-chip';
-import { useDay, type DayProps } from './use-day';
-import { WaitlistChip, WaitlistNotice } from './waitlist-chip';
+import { useDayJobs, type Job } from './day-jobs';
+import type { DayProps } from './use-day';
+import { WaitlistNotice } from './waitlist-notice';
 
 export type View = 'list' | 'columns' | 'week';
 
@@ -63,16 +54,23 @@ function FilterSheet({
   );
 }
 
-/** The day's jobs. Each chip shows only while it has something to do. */
+async function openMenu(title: string, jobs: Job[]): Promise<void> {
+  const chosen = await ask<Job>((answer) => (
+    <Sheet title={title} onClose={() => answer(null)}>
+      {jobs.map((job) => (
+        <Row key={job.label} icon={job.icon} title={job.label} onPress={() => answer(job)} />
+      ))}
+    </Sheet>
+  ));
+  await chosen?.onPress();
+}
+
 export function Toolbar({ day, barberId, onBarber, view, onView }: ToolbarProps): ReactNode {
   const t = useText(agendaText);
-  const now = useNow();
+  const naming = useNaming();
   const { isTeam, barberById } = useShop();
-  const bookings = useDay({ day, barberId })?.bookings ?? [];
+  const { pressing, others } = useDayJobs({ day, barberId });
   const barber = barberById(barberId ?? '');
-  const filter = barber?.name ?? t('allBarbers');
-  const unmarked = bookings.some((booking) => isUnmarked(booking, now));
-  const ahead = bookings.some(({ status, end }) => status === 'booked' && end > now);
 
   return (
     <>
@@ -81,8 +79,8 @@ export function Toolbar({ day, barberId, onBarber, view, onView }: ToolbarProps)
           <ChipStrip>
             {isTeam && (
               <Chip
-                label={filter}
-                spoken={`${t('barber')}: ${filter}`}
+                label={barber?.name ?? t('everyone')}
+                spoken={`${t('barber')}: ${barber?.name ?? t('allBarbers')}`}
                 dot={barber?.color}
                 icon={barber ? undefined : Users}
                 onPress={() => openSheet(FilterSheet, { barberId, onBarber })}
@@ -96,43 +94,16 @@ export function Toolbar({ day, barberId, onBarber, view, onView }: ToolbarProps)
                 onPress={() => onView(view === 'week' ? 'columns' : 'week')}
               />
             )}
-            {ahead && day === dayOf(now) && (
-              <Chip
-                icon={Hourglass}
-                label={t('runningLate')}
-                onPress={() => openSheet(LateSheet, { day, barberId })}
-              />
-            )}
-            {(unmarked || bookings.some(({ status }) => status === 'done')) && (
-              <Chip
-                icon={CheckCheck}
-                label={t(unmarked ? 'closeDay' : 'takings')}
-                onPress={() => openSheet(CloseDaySheet, { day, barberId })}
-              />
-            )}
-            <RemindChip day={day} />
-            <WaitlistChip day={day} barberId={barberId} />
-            {isTeam && ahead && (
-              <Chip
-                icon={ClipboardList}
-                label={t('daySheet')}
-                onPress={() =>
-                  router.navigate({
-                    pathname: '/day-sheet',
-                    params: { day: isoDay(day), barberId: barber?.id },
-                  })
-                }
-              />
-            )}
-            {day >= dayOf(now) && (
-              <Chip
-                icon={Coffee}
-                label={t('timeOff')}
-                onPress={() => addException('off', day, barberId)}
-              />
-            )}
+            {pressing.map(({ label, onPress }) => (
+              <Chip key={label} label={label} onPress={onPress} />
+            ))}
           </ChipStrip>
         </Column>
+        <IconButton
+          icon={Ellipsis}
+          label={t('moreForDay')}
+          onPress={() => openMenu(naming.day(day), [...pressing, ...others])}
+        />
         <IconButton
           icon={view === 'list' ? Columns3 : List}
           label={t(view === 'list' ? 'showTimeline' : 'showList')}

@@ -1,4 +1,4 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { QueryClient, QueryClientProvider, type Query } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
 import type { Book } from '../../book/book';
 import { QuestionHost } from '../../ui/ask';
@@ -20,6 +20,8 @@ const READS = {
   throwOnError: true,
 } as const;
 
+const unwatched = (query: Query): boolean => query.getObserversCount() === 0;
+
 export function BookProvider({ book, children }: { book: Book; children: ReactNode }): ReactNode {
   const [queries] = useState(() => new QueryClient({ defaultOptions: { queries: READS } }));
 
@@ -29,7 +31,7 @@ export function BookProvider({ book, children }: { book: Book; children: ReactNo
         // The toast on show may offer an Undo that this change has just ended.
         if (records) hideToast();
         const queryKey = records ? [] : ['device'];
-        queries.removeQueries({ queryKey, predicate: (query) => query.getObserversCount() === 0 });
+        queries.removeQueries({ queryKey, predicate: unwatched });
         void queries.invalidateQueries({ queryKey });
       }),
     [book, queries],
@@ -42,7 +44,7 @@ export function BookProvider({ book, children }: { book: Book; children: ReactNo
         <ClockProvider>
           <ShopProvider>
             {/* Inside the shop, a crash can be explained in the shop's language. */}
-            <CrashBoundary>
+            <CrashBoundary onRetry={() => queries.removeQueries({ predicate: unwatched })}>
               <AgendaDayProvider>
                 <OverlayHost>
                   {children}

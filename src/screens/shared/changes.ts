@@ -67,7 +67,7 @@ export function useChanges(): Changes {
       const moved = changes.filter(({ by }) => by).map(outcome);
       const edits = changes.map(({ booking, by = 0, ...fields }) => ({
         id: booking.id,
-        start: booking.start + by,
+        ...(by !== 0 && { start: booking.start + by }),
         ...fields,
       }));
       const done = moved.length > 0 ? t('moved', { count: moved.length }) : t('saved');

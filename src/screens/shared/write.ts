@@ -1,4 +1,5 @@
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
+import { troubleOf } from '../../book/backup/recovery';
 import type { Operation } from '../../book/tx';
 import { LIMITED } from '../../domain/plan';
 import { Refusal } from '../../domain/refusal';
@@ -29,9 +30,14 @@ export function useReportFailure(): (error: unknown) => void {
   const t = useText(refusalText);
   const { haptics } = usePorts();
   const track = useTrack();
+  const [damage, setDamage] = useState<unknown>();
+  if (damage) throw damage;
   return useCallback(
     (error) => {
-      const fault = /disk is full|SQLITE_FULL/.test(String(error)) ? 'diskFull' : 'notSaved';
+      const trouble = troubleOf(error);
+      // Trying again cannot mend a damaged file. The recovery screen offers a copy instead.
+      if (trouble === 'damaged') return setDamage(error);
+      const fault = trouble === 'noRoom' ? 'diskFull' : 'notSaved';
       const code = error instanceof Refusal ? error.code : fault;
       const limit = LIMITED.find((kind) => code === `${kind}Limit`);
       if (limit) track({ name: 'limit_hit', limit });

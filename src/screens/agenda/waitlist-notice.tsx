@@ -1,11 +1,8 @@
 import { router } from 'expo-router';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
-import ListPlus from 'lucide-react-native/icons/list-plus';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactNode } from 'react';
 import { markOpeningsSeen, type Waiting } from '../../book/waitlist';
-import { dayOf, isoDay } from '../../domain/time';
-import { isFull } from '../../domain/waitlist';
 import { waitlistText } from '../../i18n/text/waitlist';
 import { useText } from '../../i18n/use-text';
 import { IconButton } from '../../ui/button';
@@ -14,37 +11,9 @@ import { Column, Inline } from '../../ui/layout';
 import { Notice } from '../../ui/states';
 import { space } from '../../ui/theme';
 import { useBook } from '../shared/book';
-import { useNow } from '../shared/clock';
 import { bookOffer, useOfferLabel } from '../shared/offers';
-import { useShop } from '../shared/shop';
 import { useMessageWaiting, useWaitlist } from '../shared/waiting';
-import { useAddToWaitlist } from '../shared/waitlist-offer';
 import { useWrite } from '../shared/write';
-import { useDay, type DayProps } from './use-day';
-
-/** Adds someone to a full day that nobody waits for yet, and otherwise leads to those who wait. */
-export function WaitlistChip({ day, barberId }: DayProps): ReactNode {
-  const t = useText(waitlistText);
-  const now = useNow();
-  const add = useAddToWaitlist();
-  const waitlist = useWaitlist();
-  const { activeServices } = useShop();
-  const availability = useDay({ day, barberId })?.availability;
-  if (!waitlist || !availability || day < dayOf(now)) return null;
-
-  const number = waitlist.filter(({ days }) => days.includes(day)).length;
-  if (number === 0 && isFull(availability, activeServices, now))
-    return <Chip icon={ListPlus} label={t('addToWaitlist')} onPress={() => add(day, barberId)} />;
-  if (waitlist.length === 0) return null;
-  const params = { day: isoDay(day), barberId: barberId ?? undefined };
-  return (
-    <Chip
-      icon={ListOrdered}
-      label={number === 0 ? t('waitlist') : t('waitingCount', { number })}
-      onPress={() => router.navigate({ pathname: '/waitlist', params })}
-    />
-  );
-}
 
 /** Says who fits time that has come free, on whichever day. */
 export function WaitlistNotice(): ReactNode {
