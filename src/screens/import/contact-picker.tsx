@@ -39,6 +39,7 @@ export function ContactPicker({ entries, selected, onChange }: ContactPickerProp
 
   const shown = useMemo(() => {
     const typed = fold(text)
+      .replace(/(\d) (?=\d)/g, '$1')
       .split(' ')
       .map((word) => ({ start: ` ${word}`, dialled: word.replace(/^0+(?=\d)/, '') }));
     return entries

@@ -3,6 +3,14 @@ import { useAddressBook } from '../../../dev/stand-ins/contacts';
 import { launchApp, settle, tap, type } from '../../../test/app';
 import { NOW } from '../../../test/system';
 
+// The decoder takes a runtime with Buffer for Node, so it is loaded as on Hermes, which has none.
+beforeAll(() => {
+  const { Buffer } = globalThis;
+  globalThis.Buffer = undefined;
+  require('../../domain/import/decode');
+  globalThis.Buffer = Buffer;
+});
+
 test('contacts appear on return from the phone’s settings, and a known number is skipped', async () => {
   useAddressBook.setState({ access: 'blocked' });
   const app = await launchApp({ fill: (shop) => shop.settings({ countryConfirmed: true }) });
@@ -25,7 +33,10 @@ test('contacts appear on return from the phone’s settings, and a known number 
 
 test('a file that cannot be read says so, and a UTF-16 one is imported', async () => {
   const bytes = Buffer.from('\ufeffJoão\t+351912345678', 'utf16le');
-  const read = jest.fn().mockRejectedValueOnce(new Error('Gone')).mockResolvedValue(bytes);
+  const read = jest
+    .fn()
+    .mockRejectedValueOnce(new Error('Gone'))
+    .mockResolvedValue(Uint8Array.from(bytes));
   const pick = async () => ({ name: 'clientes.txt', size: bytes.length, bytes: read });
   const app = await launchApp({ ports: { files: { pick, sweep() {} } } });
   await tap('Clients', 'tab');
