@@ -6,6 +6,7 @@ import { insert } from '../src/book/rows';
 import * as model from '../src/domain/model';
 import { MAX_PRICE } from '../src/domain/money';
 import { MESSAGE_KINDS } from '../src/domain/outbox';
+import { MAX_LINES } from '../src/domain/schemas';
 import { stampOf } from '../src/domain/time';
 import { PARTS_OF_DAY } from '../src/domain/waitlist';
 
@@ -33,7 +34,7 @@ const COLUMNS = {
   phone,
   ownerPhone: phone,
   price: money,
-  totalPrice: money,
+  totalPrice: between(0, MAX_LINES * MAX_PRICE),
   tip: money,
   week: fc.array(fc.option(dayHours), { minLength: 7, maxLength: 7 }),
   slotStepMin: oneOf(model.SLOT_STEPS),

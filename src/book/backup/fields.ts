@@ -1,6 +1,7 @@
 // Each kind of value in a backup, both ways: how SQLite writes it, and how it is read back.
 import * as v from 'valibot';
 import type { Week } from '../../domain/hours';
+import { MAX_PRICE } from '../../domain/money';
 import * as rules from '../../domain/schemas';
 import { parseIsoDay, parseIsoTime, parseIsoWall, stampOf, type Stamp } from '../../domain/time';
 
@@ -44,18 +45,22 @@ export const flag: Field<boolean> = {
 export const phone = orNull(plain(parsed((text) => text || null, v.nullable(rules.phone))));
 
 // A sum made elsewhere can be a hair off, as 0.1 + 0.2 is. A third decimal is still refused.
-const hundredths = (amount: number): number => Math.round(amount * 1e6) / 1e4;
+const hundredths = (value: number): number => Math.round(value * 1e6) / 1e4;
 
-export const money: Field<number> = {
-  read: v.pipe(v.number(), v.transform(hundredths), rules.price),
+const amount = (rule: v.GenericSchema<number>): Field<number> => ({
+  read: v.pipe(v.number(), v.transform(hundredths), rule),
   write: (column) => `iif(${column} % 100, ${column} / 100.0, ${column} / 100)`,
-};
+});
+
+export const money = amount(rules.price);
+export const total = amount(rules.whole(0, rules.MAX_LINES * MAX_PRICE, 'badPrice'));
 
 export const wallTime: Field<number> = {
   read: parsed(
     (text) => parseIsoWall(text.replace(' ', 'T').replace(/^(.{16}):00(\.0+)?$/, '$1')),
     v.number(),
   ),
+  // Quicker than strftime, which shows in a large export.
   write: (column) => `replace(substr(datetime(${column} * 60, 'unixepoch'), 1, 16), ' ', 'T')`,
 };
 

@@ -121,7 +121,7 @@ export const LISTS: Record<string, Part> = {
       end: field.wallTime,
       status: plain(v.picklist(STATUSES)),
       notes,
-      totalPrice: money,
+      totalPrice: field.total,
       reminderSentAt: orNull(stamp),
       createdAt: stamp,
       updatedAt: stamp,
