@@ -1,4 +1,3 @@
-import { getBOMEncoding, TextDecoder as Decoder } from '@exodus/bytes/encoding-lite.js';
 import type { Step } from '../../domain/progress';
 import { BadBackup } from './fault';
 
@@ -34,7 +33,7 @@ export async function parseInPieces(
   step: Step,
   pieceBytes = PIECE_BYTES,
 ): Promise<Record<string, unknown>> {
-  const decoder = new Decoder(getBOMEncoding(bytes) ?? 'utf-8', { fatal: true });
+  const decoder = new TextDecoder('utf-8', { fatal: true });
   const lists: unknown[][][] = [];
   let batches: unknown[][] | null = null;
   let outline = '';

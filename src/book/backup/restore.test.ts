@@ -51,7 +51,6 @@ const reversed = (_, value) =>
 
 test.each([
   ['a byte-order mark', `\ufeff${TEXT}`],
-  ['UTF-16 and its mark', Buffer.from(`\ufeff${TEXT}`, 'utf16le')],
   ['a space between date and time', TEXT.replace(/(\d)T(\d)/g, '$1 $2')],
   ['offsets with no colon', TEXT.replaceAll('.000Z', '.000+0000')],
   ['Windows line ends and tabs', `\r\n${TEXT.replace(/\n +/g, '\r\n\t')}\r\n`],
@@ -96,6 +95,7 @@ test.each([
   ['cutOff', TEXT.slice(0, -1)],
   ['garbled', TEXT + TEXT],
   ['notText', Buffer.from(TEXT, 'latin1')],
+  ['notText', Buffer.from(`\ufeff${TEXT}`, 'utf16le')],
   ['absent clients', changed((file) => delete file.clients)],
   ['absent settings', changed((file) => delete file.settings)],
   ['absent appointments #1, barberId', setting('appointments', 'barberId', undefined)],
