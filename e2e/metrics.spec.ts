@@ -76,8 +76,8 @@ test('check 10: three done appointments, cancelled together, drop out of revenue
 
   await app.tab('Metrics');
   await expect(headline).toHaveText(/1 appointment£15.00$/);
-  await expect(app.text('Ana')).toHaveCount(0);
   await expect(app.text('Dev')).toBeVisible();
+  await expect(app.text('Ana')).toHaveCount(0);
 });
 
 test('metrics: a lone 300 is drawn at 300 in every period, and the line stops at today', async ({

@@ -80,7 +80,7 @@ export async function openTradingShop({ around, unit, weekStart, prices, ...trad
   await shop.run(deleteClient, { id: clients[7], cancelFuture: false });
   shop.system.resumeAt(isoWall(now));
 
-  const scope = { ...period, barberId: barbers[trade.filter] ?? null };
+  const scope = { ...period, weekStart, barberId: barbers[trade.filter] ?? null };
   return { shop, scope, visits, barbers, clients, menu, founded, now };
 }
 

@@ -8,12 +8,13 @@ import { dayOf, daysIn, weekdayOf } from '../domain/time';
 import { readAttendance } from './attendance';
 import { saveException } from './exceptions';
 import { readMetrics } from './metrics';
+import { readRankings } from './rankings';
 import { editService } from './services';
 import { listUnmarked, markAllDone } from './unmarked';
 
 const JANUARY = { ...periodAround(day('2027-01-14'), 'month', 0), barberId: null };
 
-async function expectRevenue({ shop, scope, weekStart, today, within }) {
+async function expectRevenue({ shop, scope, today, within }) {
   const revenue = (range) => sumOf(within(range, 'done'), 'price');
   const before = shifted(scope, -1);
   const sameDays = { from: before.from, to: matchingDay(scope, today, -1) };
@@ -31,7 +32,7 @@ async function expectRevenue({ shop, scope, weekStart, today, within }) {
             revenue: revenue({ from: scope.from, to: today }),
             previous: { ...sameDays, revenue: revenue(sameDays) },
           },
-    buckets: bucketsOf(scope, weekStart).map((bucket) => ({
+    buckets: bucketsOf(scope, scope.weekStart).map((bucket) => ({
       ...bucket,
       revenue: isDrawn(bucket) ? revenue(bucket) : null,
     })),
@@ -71,11 +72,11 @@ async function expectRankings({ shop, scope, clients, menu, within }) {
     ),
   );
 
-  const metrics = await shop.read(readMetrics, scope);
-  expect(metrics.services).toEqual(topFive(services, byCount, byRevenue));
+  const rankings = await shop.read(readRankings, scope);
+  expect(rankings.services).toEqual(topFive(services, byCount, byRevenue));
   // Clients level on both revenue and visits may take the last place in any order.
-  expect(spenders).toEqual(expect.arrayContaining(metrics.clients));
-  expect(metrics.clients).toMatchObject(
+  expect(spenders).toEqual(expect.arrayContaining(rankings.clients));
+  expect(rankings.clients).toMatchObject(
     topFive(spenders, byRevenue, byCount).map(({ count, revenue }) => ({ count, revenue })),
   );
 }
@@ -144,7 +145,7 @@ test('every figure matches a plain sum in memory', () =>
           .filter((visit) => visit.barberId === (world.scope.barberId ?? visit.barberId))
           .filter((visit) => visit.status === (status ?? visit.status));
       for (const check of [expectRevenue, expectRankings, expectAttendance, expectUnmarked])
-        await check({ ...world, weekStart: trade.weekStart, today: dayOf(world.now), within });
+        await check({ ...world, today: dayOf(world.now), within });
       await world.shop.book.close();
     }),
   ));
@@ -156,7 +157,7 @@ test('clients level on revenue are ranked by visits', async () => {
   await shop.appointment('2027-01-04T10:00', { client: ana, lines: [cut], status: 'done' });
   await shop.appointment('2027-01-05T10:00', { client: zoe, lines: [beard], status: 'done' });
   await shop.appointment('2027-01-06T10:00', { client: zoe, lines: [beard], status: 'done' });
-  expect((await shop.read(readMetrics, JANUARY)).clients).toMatchObject([
+  expect((await shop.read(readRankings, JANUARY)).clients).toMatchObject([
     { name: 'Zoe' },
     { name: 'Ana' },
   ]);
@@ -169,7 +170,7 @@ test('a service that is renamed and repriced stays one entry, at the prices char
   await shop.appointment('2027-01-04T10:00', { lines: [cut], status: 'done' });
   await shop.run(editService, { ...classic, id: cut.serviceId });
   await shop.appointment('2027-01-05T10:00', { lines: [classic], status: 'done' });
-  expect((await shop.read(readMetrics, JANUARY)).services).toMatchObject([
+  expect((await shop.read(readRankings, JANUARY)).services).toMatchObject([
     { name: 'Classic', count: 2, revenue: 4500 },
   ]);
 });

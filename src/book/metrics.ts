@@ -1,8 +1,7 @@
 import type { Money } from '../domain/money';
 import { bucketsOf, includesDay, matchingDay, shifted, type Period } from '../domain/periods';
-import { DAY, dayOf, type DayRange } from '../domain/time';
+import { DAY, dayOf, type DayRange, type Weekday } from '../domain/time';
 import { DONE_IN_SCOPE, scopeParams, type Scope } from './scope';
-import { readSettings } from './shop';
 import type { Tx } from './tx';
 import { countUnmarked } from './unmarked';
 
@@ -16,11 +15,6 @@ export interface Bucket extends DayRange {
   revenue: Money | null;
 }
 
-interface Ranked extends Sum {
-  id: string;
-  name: string;
-}
-
 export interface Comparison {
   revenue: Money;
   previous: Period & Sum;
@@ -32,12 +26,8 @@ export interface Metrics extends Sum, Comparison {
   /** While the period runs: its days up to today, compared with the same days of the one before. */
   soFar: Comparison | null;
   buckets: Bucket[];
-  services: Ranked[];
-  clients: Ranked[];
   unmarked: number;
 }
-
-const TOP = 5;
 
 type Summed<Ranges> = { [Index in keyof Ranges]: Ranges[Index] & Sum };
 
@@ -58,27 +48,6 @@ async function sumEach<const Ranges extends readonly DayRange[]>(
   return rows.map(({ sum }) => JSON.parse(sum)) as Summed<Ranges>;
 }
 
-const topServices = (tx: Tx, scope: Scope): Promise<Ranked[]> =>
-  tx.all(
-    `SELECT id, name, count, revenue FROM (
-       SELECT serviceId, count(*) AS count, sum(price) AS revenue
-       FROM appointments JOIN lines ON appointmentId = id WHERE ${DONE_IN_SCOPE} GROUP BY serviceId)
-     JOIN services ON id = serviceId ORDER BY count DESC, revenue DESC, name LIMIT ${TOP}`,
-    scopeParams(scope),
-  );
-
-const topClients = (tx: Tx, scope: Scope): Promise<Ranked[]> =>
-  tx.all(
-    `SELECT id, name, count, revenue FROM (
-       SELECT clientId, count(*) AS count, sum(totalPrice) AS revenue
-       FROM appointments INDEXED BY appointmentsByStart
-       WHERE ${DONE_IN_SCOPE} AND clientId IS NOT NULL GROUP BY clientId
-       HAVING clientId NOT IN (SELECT id FROM clients WHERE deleted)
-       ORDER BY revenue DESC, count DESC, clientId LIMIT ${TOP})
-     JOIN clients ON id = clientId ORDER BY revenue DESC, count DESC, folded`,
-    scopeParams(scope),
-  );
-
 async function compareSoFar(tx: Tx, scope: Scope & Period): Promise<Comparison> {
   const upToToday = (periodsOn: number): Period => ({
     unit: null,
@@ -89,16 +58,17 @@ async function compareSoFar(tx: Tx, scope: Scope & Period): Promise<Comparison> 
   return { revenue, previous };
 }
 
-/** Revenue and rankings. Only done appointments count, each on the day it starts. */
-export async function readMetrics(tx: Tx, scope: Scope & Period): Promise<Metrics> {
+/** Only done appointments count, each on the day it starts. */
+export async function readMetrics(
+  tx: Tx,
+  { weekStart, ...scope }: Scope & Period & { weekStart: Weekday },
+): Promise<Metrics> {
   const today = dayOf(tx.now);
-  const before = shifted(scope, -1);
-  const { weekStart } = await readSettings(tx);
-  const [previous, ...buckets] = await sumEach(
-    tx,
-    [before, ...bucketsOf(scope, weekStart)],
-    scope.barberId,
-  );
+  const [[previous, ...buckets], soFar, unmarked] = await Promise.all([
+    sumEach(tx, [shifted(scope, -1), ...bucketsOf(scope, weekStart)], scope.barberId),
+    includesDay(scope, today) ? compareSoFar(tx, scope) : null,
+    countUnmarked(tx, scope),
+  ]);
   // An appointment can be marked done ahead of its day, and the chart must still add up to the total.
   const lastDrawn = Math.max(today, ...buckets.map(({ from, count }) => (count ? from : today)));
   return {
@@ -106,14 +76,12 @@ export async function readMetrics(tx: Tx, scope: Scope & Period): Promise<Metric
     count: buckets.reduce((sum, { count }) => sum + count, 0),
     revenue: buckets.reduce((sum, { revenue }) => sum + revenue, 0),
     previous,
-    soFar: includesDay(scope, today) ? await compareSoFar(tx, scope) : null,
+    soFar,
     buckets: buckets.map(({ from, to, revenue }) => ({
       from,
       to,
       revenue: from <= lastDrawn ? revenue : null,
     })),
-    services: await topServices(tx, scope),
-    clients: await topClients(tx, scope),
-    unmarked: await countUnmarked(tx, scope),
+    unmarked,
   };
 }

@@ -8,6 +8,6 @@ test('fault: an hour from Friday 23:30 is Friday’s revenue in Metrics', async 
   const lines = [await shop.service('Late cut', 60, 40)];
   await shop.appointment('2027-01-15T23:30', { lines, status: 'done' });
   const week = periodAround(day('2027-01-15'), 'week', 0);
-  const { buckets } = await shop.read(readMetrics, { ...week, barberId: null });
+  const { buckets } = await shop.read(readMetrics, { ...week, weekStart: 0, barberId: null });
   expect(buckets.map(({ revenue }) => revenue)).toEqual([0, 0, 0, 0, 4000, 0, 0]);
 });

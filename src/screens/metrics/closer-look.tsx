@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useIsFocused } from 'expo-router';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { readAttendance } from '../../book/attendance';
 import type { Metrics } from '../../book/metrics';
@@ -24,14 +25,14 @@ function Figure({ label, value, detail }: Record<'label' | 'value' | 'detail', s
 }
 
 /** Read only once the main figures have arrived, so that it never holds them up. */
-export function CloserLook({ metrics, live }: { metrics: Metrics; live: boolean }): ReactNode {
+export const CloserLook = memo(function CloserLook({ metrics }: { metrics: Metrics }): ReactNode {
   const t = useText(metricsText);
   const { money, number } = useFormat();
   const { share, counted } = useWording();
   const attendance = useRead(
     readAttendance,
     { ...metrics.scope, today: useToday() },
-    { enabled: live },
+    { enabled: useIsFocused() },
   );
   if (!attendance) return null;
 
@@ -67,7 +68,7 @@ export function CloserLook({ metrics, live }: { metrics: Metrics; live: boolean 
       </Inline>
     </Section>
   );
-}
+});
 
 // A figure too wide for its half takes the whole line, since a number must not break.
 const styles = StyleSheet.create({

@@ -3,6 +3,7 @@ import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import { memo, useState, type ReactNode } from 'react';
 import { readMetrics, type Metrics } from '../../book/metrics';
+import { readRankings } from '../../book/rankings';
 import { dayWithin, periodAround, type Period, type Unit } from '../../domain/periods';
 import type { Day } from '../../domain/time';
 import { metricsText } from '../../i18n/text/metrics';
@@ -21,16 +22,10 @@ import { CloserLook } from './closer-look';
 import { Headline } from './headline';
 import { NothingDone } from './nothing-done';
 import { PeriodPicker } from './period-picker';
-import { Rankings } from './rankings';
 import { openScoped } from './scope-route';
+import { TopLists } from './top-lists';
 
-const Figures = memo(function Figures({
-  metrics,
-  live,
-}: {
-  metrics: Metrics;
-  live: boolean;
-}): ReactNode {
+const Revenue = memo(function Revenue({ metrics }: { metrics: Metrics }): ReactNode {
   const t = useText(metricsText);
   const { scope, count, buckets, unmarked } = metrics;
   const unmarkedLink = unmarked > 0 && (
@@ -51,8 +46,6 @@ const Figures = memo(function Figures({
       <Headline metrics={metrics} />
       <Chart unit={scope.unit ?? 'month'} buckets={buckets} />
       {unmarkedLink}
-      <Rankings metrics={metrics} />
-      <CloserLook metrics={metrics} live={live} />
     </>
   );
 });
@@ -67,6 +60,7 @@ export function MetricsScreen(): ReactNode {
   const [picked, setPicked] = useState<string | null>(null);
   const scope = {
     ...periodAround(place.day ?? today, place.unit, settings.weekStart),
+    weekStart: settings.weekStart,
     barberId: barberById(picked ?? '')?.id ?? null,
   };
   const metrics = useRead(readMetrics, scope, {
@@ -74,6 +68,8 @@ export function MetricsScreen(): ReactNode {
     follows: 'clock',
     keepPrevious: true,
   });
+  // These cost most, so the database works on them while the revenue is being drawn.
+  const rankings = useRead(readRankings, scope, { enabled: focused, keepPrevious: true });
 
   function show(period: Period): void {
     const day = dayWithin(period, today);
@@ -91,7 +87,13 @@ export function MetricsScreen(): ReactNode {
       <ChipStrip>
         <BarberChips value={scope.barberId} onChange={setPicked} nobodyLabel={t('allBarbers')} />
       </ChipStrip>
-      {metrics && <Figures metrics={metrics} live={focused} />}
+      {metrics && <Revenue metrics={metrics} />}
+      {!!metrics?.count && rankings && (
+        <>
+          <TopLists {...rankings} />
+          <CloserLook metrics={metrics} />
+        </>
+      )}
     </Screen>
   );
 }

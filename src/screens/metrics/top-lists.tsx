@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import type { Metrics } from '../../book/metrics';
+import { memo, type ReactNode } from 'react';
+import type { Rankings } from '../../book/rankings';
 import { metricsText } from '../../i18n/text/metrics';
 import { useText } from '../../i18n/use-text';
 import { Section } from '../../ui/layout';
@@ -17,7 +17,7 @@ const place = (index: number): ReactNode => (
 );
 
 /** The figure that each list is ranked by stands at the right. */
-export function Rankings({ metrics: { services, clients } }: { metrics: Metrics }): ReactNode {
+export const TopLists = memo(function TopLists({ services, clients }: Rankings): ReactNode {
   const t = useText(metricsText);
   const { money } = useFormat();
   const { counted } = useWording();
@@ -52,4 +52,4 @@ export function Rankings({ metrics: { services, clients } }: { metrics: Metrics 
       )}
     </>
   );
-}
+});
