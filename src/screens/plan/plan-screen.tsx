@@ -5,7 +5,7 @@ import { planText } from '../../i18n/text/plan';
 import { useText } from '../../i18n/use-text';
 import type { Billing } from '../../ports/vendors';
 import { Button } from '../../ui/button';
-import { Column, Section } from '../../ui/layout';
+import { Column } from '../../ui/layout';
 import { useCovered } from '../../ui/overlay';
 import { goBack, Screen } from '../../ui/screen';
 import { Sheet } from '../../ui/sheet';
