@@ -1,4 +1,5 @@
 import { LegendList } from '@legendapp/list/react-native';
+import { useIsFocused } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useMemo, useState, type ReactNode } from 'react';
 import type { Written } from '../../book/book';
@@ -52,6 +53,7 @@ export function Preview<Item extends { remark?: string }>({
 }: PreviewProps<Item>): ReactNode {
   const t = useText(importText);
   const format = useFormat();
+  const focused = useIsFocused();
   const track = useTrack();
   const reportFailure = useReportFailure();
   const { haptics } = usePorts();
@@ -126,24 +128,27 @@ export function Preview<Item extends { remark?: string }>({
     );
   return (
     <Screen title={title} scroll={false} footer={footer}>
-      <LegendList
-        data={shown}
-        extraData={shown}
-        keyExtractor={(_, index) => `${tab}-${index}`}
-        renderItem={row}
-        recycleItems
-        estimatedItemSize={59}
-        maintainVisibleContentPosition={false}
-        ListHeaderComponent={
-          <Column>
-            {children}
-            {counts.overLimit > 0 && <LimitNotice onUpgrade={upgrade} />}
-            <TallyTabs counts={counts} value={tab} onChange={setChosen} />
-          </Column>
-        }
-        style={{ flex: 1 }}
-        contentContainerStyle={{ paddingBottom: FLOATING_CLEARANCE }}
-      />
+      {/* In a browser a covered list measures its rows as empty, and tries to draw them all. */}
+      {focused && (
+        <LegendList
+          data={shown}
+          extraData={shown}
+          keyExtractor={(_, index) => `${tab}-${index}`}
+          renderItem={row}
+          recycleItems
+          estimatedItemSize={59}
+          maintainVisibleContentPosition={false}
+          ListHeaderComponent={
+            <Column>
+              {children}
+              {counts.overLimit > 0 && <LimitNotice onUpgrade={upgrade} />}
+              <TallyTabs counts={counts} value={tab} onChange={setChosen} />
+            </Column>
+          }
+          style={{ flex: 1 }}
+          contentContainerStyle={{ paddingBottom: FLOATING_CLEARANCE }}
+        />
+      )}
     </Screen>
   );
 }
