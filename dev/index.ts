@@ -1,7 +1,7 @@
 import '@expo/metro-runtime';
 import { start } from '../src/start';
 import { Frame } from './frame';
-import { mimicPhoneGestures } from './phone-gestures';
+import { keepCoveredScreensLaidOut, mimicPhoneGestures } from './like-a-phone';
 import { inBrowser, ports } from './ports';
 import { exposeToDrivers } from './drivers';
 
@@ -10,5 +10,6 @@ if (inBrowser) {
   void import.meta.url;
   exposeToDrivers();
   mimicPhoneGestures();
+  keepCoveredScreensLaidOut();
 }
 start(ports, Frame);

@@ -26,3 +26,9 @@ export function mimicPhoneGestures(): void {
     { capture: true },
   );
 }
+
+/** The router hides a covered screen in a browser. Its lists would measure their rows as flat, and draw them all. */
+export function keepCoveredScreensLaidOut(): void {
+  const rule = '[aria-hidden="true"][style*="display: none"] { display: flex !important }';
+  document.head.append(Object.assign(document.createElement('style'), { textContent: rule }));
+}
