@@ -49,7 +49,7 @@ test('the main flows send no name, phone, note or transcript, and nothing after 
   });
 
   await tap('Voice booking');
-  await screen.findAllByText(/blorptastic/);
+  await waitFor(async () => expect(await queued(app)).toBe(1), SOON);
   await tap('Back');
   await tap('Clients', 'tab');
   await tap('Add a client');
