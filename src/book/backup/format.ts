@@ -23,7 +23,9 @@ export interface Part<Own extends Fields = Fields> {
   table: Table;
   fields: Own;
   /** What no two records may share. The id, unless given. */
-  key?: (keyof Own & string)[];
+  key?: keyof Own & string;
+  /** Set when the key need differ only between records that share this field. */
+  within?: keyof Own & string;
   /** The fields that hold the id of a record in another table. */
   refers?: { [Name in keyof Own]?: Table };
   /** Checks the rules that span several fields, and names the field to blame. */
@@ -146,7 +148,8 @@ export const LISTS: Record<string, Part> = {
       order: from('position', plain(rules.whole(0, 9999, 'invalid'))),
       ...timing,
     },
-    key: ['appointmentId', 'order'],
+    key: 'order',
+    within: 'appointmentId',
     refers: { appointmentId: 'appointments', serviceId: 'services' },
     rowOf: (line) => ({
       appointmentId: line.appointmentId,
@@ -192,7 +195,7 @@ export const LISTS: Record<string, Part> = {
       kind: plain(v.picklist(MESSAGE_KINDS)),
       queuedAt: stamp,
     },
-    key: ['appointmentId'],
+    key: 'appointmentId',
     refers: { appointmentId: 'appointments' },
   }),
 

@@ -37,7 +37,7 @@ const STOP_AT_FIRST = { abortEarly: true };
 
 /** Checks one part's records in turn and gives their rows. Adds their keys to `keys` as it goes. */
 function checker(name: string, part: Part, keys: Keys): (item: unknown) => object {
-  const { fields, key = ['id'], refers = {} } = part;
+  const { fields, key = 'id', within, refers = {} } = part;
   const schema = v.object(
     Object.fromEntries(Object.entries(fields).map(([field, { read }]) => [field, read])),
   );
@@ -63,8 +63,8 @@ function checker(name: string, part: Part, keys: Keys): (item: unknown) => objec
       if (record[field] !== null && !known?.has(record[field]))
         throw blame('dangling', item, field);
     }
-    const own = key.map((field) => record[field]).join();
-    if (seen.has(own)) throw blame('duplicate', item, key.at(-1) as string);
+    const own = within ? `${record[key]} ${record[within]}` : record[key];
+    if (seen.has(own)) throw blame('duplicate', item, key);
     seen.add(own);
     return part.rowOf?.(record) ?? record;
   };
