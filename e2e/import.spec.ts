@@ -115,6 +115,11 @@ test('contacts are refused, then limited, then picked up to the free limit', asy
   ])
     await expect(app.text(label).locator('../..')).toHaveText(label + count);
   expect(await clients(app)).toHaveLength(50);
+
+  await app.tap('Upgrade');
+  await app.tap('Start 7-day free trial');
+  await app.tap('Back');
+  await expect(app.control('Import 4,948')).toBeVisible();
 });
 
 test('two records are merged from a profile, and the result is exported', async ({ app }) => {

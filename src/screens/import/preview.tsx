@@ -133,7 +133,9 @@ export function Preview<Item extends { remark?: string }>({
         <LegendList
           data={shown}
           extraData={shown}
-          keyExtractor={(_, index) => `${tab}-${index}`}
+          // Swapping thousands of rows under one list stalls it.
+          key={tab}
+          keyExtractor={(_, index) => String(index)}
           renderItem={row}
           recycleItems
           estimatedItemSize={59}
