@@ -35,7 +35,11 @@ export const orNull = <Value>(field: Field<Value>): Field<Value | null> => orEls
 const parsed = <Value>(parse: (text: string) => unknown, rule: Schema<Value>): Schema<Value> =>
   v.pipe(v.string(), v.transform(parse), rule);
 
-export const id = plain(rules.id);
+// SQLite would alter a NUL or half an emoji, and two ids could then become one.
+export const id = plain(v.pipe(v.string(), v.regex(/^[^\0\ud800-\udfff]{1,128}$/)));
+
+/** It must equal an id that has been checked already. */
+export const reference = plain(v.string());
 
 export const flag: Field<boolean> = {
   read: v.boolean(),
@@ -57,7 +61,8 @@ export const total = amount(rules.whole(0, rules.MAX_LINES * MAX_PRICE, 'badPric
 
 export const wallTime: Field<number> = {
   read: parsed(
-    (text) => parseIsoWall(text.replace(' ', 'T').replace(/^(.{16}):00(\.0+)?$/, '$1')),
+    (text) =>
+      parseIsoWall(text) ?? parseIsoWall(text.replace(/[T ](\d\d:\d\d)(:00(\.0+)?)?$/, 'T$1')),
     v.number(),
   ),
   // Quicker than strftime, which shows in a large export.

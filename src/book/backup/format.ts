@@ -9,7 +9,18 @@ import { wantSchema } from '../../domain/waitlist';
 import { withSearchKeys } from '../clients';
 import { DEFAULT_SETTINGS } from '../shop';
 import * as field from './fields';
-import { flag, from, id, money, orElse, orNull, plain, stamp, type Field } from './fields';
+import {
+  flag,
+  from,
+  id,
+  money,
+  orElse,
+  orNull,
+  plain,
+  reference,
+  stamp,
+  type Field,
+} from './fields';
 import type { Table } from './pages';
 
 export const FORMAT = 'agenda-backup';
@@ -117,8 +128,8 @@ export const LISTS: Record<string, Part> = {
     table: 'appointments',
     fields: {
       id,
-      clientId: orNull(id),
-      barberId: id,
+      clientId: orNull(reference),
+      barberId: reference,
       start: field.wallTime,
       end: field.wallTime,
       status: plain(v.picklist(STATUSES)),
@@ -140,8 +151,8 @@ export const LISTS: Record<string, Part> = {
   appointmentServices: part({
     table: 'lines',
     fields: {
-      appointmentId: id,
-      serviceId: id,
+      appointmentId: reference,
+      serviceId: reference,
       nameSnapshot: from('name', plain(offer.name)),
       durationSnapshot: from('durationMin', plain(offer.durationMin)),
       priceSnapshot: from('price', money),
@@ -178,7 +189,7 @@ export const LISTS: Record<string, Part> = {
     table: 'exceptions',
     fields: {
       id,
-      barberId: orNull(id),
+      barberId: orNull(reference),
       kind: plain(rules.exceptionSchema.entries.kind),
       start: field.wallTime,
       end: field.wallTime,
@@ -191,7 +202,7 @@ export const LISTS: Record<string, Part> = {
   outbox: part({
     table: 'outbox',
     fields: {
-      appointmentId: id,
+      appointmentId: reference,
       kind: plain(v.picklist(MESSAGE_KINDS)),
       queuedAt: stamp,
     },
@@ -203,8 +214,8 @@ export const LISTS: Record<string, Part> = {
     table: 'waitlist',
     fields: {
       id,
-      clientId: id,
-      barberId: orNull(id),
+      clientId: reference,
+      barberId: orNull(reference),
       serviceIds: field.listOf(id, want.serviceIds),
       days: field.listOf(field.day, want.days),
       partOfDay: plain(want.partOfDay),

@@ -16,9 +16,10 @@ function parse<Value>(json: string): Value {
   }
 }
 
-function decode(decoder: TextDecoder, piece: Uint8Array): string {
+/** With no piece, checks that no character was left unfinished. */
+function decode(decoder: TextDecoder, piece?: Uint8Array): string {
   try {
-    return decoder.decode(piece, { stream: true });
+    return decoder.decode(piece, { stream: piece !== undefined });
   } catch {
     throw new BadBackup('notText');
   }
@@ -48,10 +49,24 @@ export async function parseInPieces(
     return taken;
   }
 
+  /** Does nothing unless an item of the list starts at `end`, and all before it is valid. */
+  function takeItemsBefore(end: number): void {
+    if (!batches) return;
+    try {
+      // A 0 stands in for the item at `end`, so that the comma before it is checked too.
+      batches.push((JSON.parse(`[${text.slice(0, end)} 0]`) as unknown[]).slice(0, -1));
+      [text, at, depth] = [text.slice(end), 0, 2];
+    } catch {
+      // The text is left to be scanned, or to fail when its list ends.
+    }
+  }
+
   for (let offset = 0; offset < bytes.length; offset += pieceBytes) {
     await step(offset / bytes.length);
     text += decode(decoder, bytes.subarray(offset, offset + pieceBytes));
     if (/^\s*[^\s{]/.test(outline || text)) throw new BadBackup('otherFormat');
+    // The last brace nearly always opens a record, and a right guess spares scanning up to it.
+    takeItemsBefore(Math.max(0, text.lastIndexOf('{')));
     let lastItem = 0;
     for (;;) {
       TO_NEXT_BRACKET.lastIndex = at;
@@ -74,14 +89,13 @@ export async function parseInPieces(
         batches = null;
       }
     }
-    // The last item may be unfinished. A 0 stands in for it, so that the comma before it is checked.
-    if (batches && lastItem > 0)
-      batches.push(parse<unknown[]>(`[${take(lastItem)} 0]`).slice(0, -1));
+    if (lastItem > 0) takeItemsBefore(lastItem);
     if (outline.length + text.length > MAX_UNPARSED) throw new BadBackup('garbled');
   }
 
   outline += text;
   if (depth > 0 || outline.trim() === '') throw new BadBackup('cutOff');
+  decode(decoder);
   return Object.fromEntries(
     Object.entries(parse<object>(outline)).map(([key, value]: [string, unknown]) => [
       key,

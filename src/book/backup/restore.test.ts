@@ -100,6 +100,7 @@ test.each([
   ['absent settings', changed((file) => delete file.settings)],
   ['absent appointments #1, barberId', setting('appointments', 'barberId', undefined)],
   ['badValue clients #1: null', changed((file) => (file.clients[0] = null))],
+  ['badValue clients #1, id: "\\ud83d"', setting('clients', 'id', '\ud83d')],
   ['badValue clients #1, name: ""', setting('clients', 'name', '')],
   ['badValue clients #1, phone: "555 0123"', setting('clients', 'phone', '555 0123')],
   ['badValue services #1, price: -1', setting('services', 'price', -1)],
