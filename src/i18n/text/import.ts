@@ -77,6 +77,7 @@ export const importText = catalogue('import', {
     es: 'Omitidos por no ser válidos',
     pt: 'Ignorados por serem inválidos',
   },
+  undoing: { en: 'Undoing…', es: 'Deshaciendo…', pt: 'Desfazendo…' },
   finish: { en: 'Done', es: 'Listo', pt: 'Pronto' },
 
   addNames: {

@@ -1,5 +1,5 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import type { Tally } from '../../domain/import/outcomes';
 import { importText } from '../../i18n/text/import';
 import { refusalText } from '../../i18n/text/refusals';
@@ -26,16 +26,23 @@ export function LimitNotice({ onUpgrade }: { onUpgrade: Action }): ReactNode {
 interface ReportProps {
   title: string;
   counts: Tally;
-  onUndo: Action;
+  onUndo: () => Promise<void>;
   onUpgrade: Action;
 }
 
 export function Report({ title, counts, onUndo, onUpgrade }: ReportProps): ReactNode {
   const t = useText(importText);
   const format = useFormat();
+  const [undoing, setUndoing] = useState(false);
+
+  function undo(): Promise<void> {
+    setUndoing(true);
+    return onUndo().finally(() => setUndoing(false));
+  }
+
   const footer = (
     <Inline>
-      <Button label={t('undo')} onPress={onUndo} />
+      <Button label={t(undoing ? 'undoing' : 'undo')} disabled={undoing} onPress={undo} />
       <Button grow kind="primary" label={t('finish')} onPress={goBack} />
     </Inline>
   );
