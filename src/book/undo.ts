@@ -20,14 +20,16 @@ interface Table {
   name: string;
   columns: string[];
   keys: string[];
+  /** Lists such as the services follow it, so a row that is put back takes its old one. */
+  hasRowid: boolean;
 }
 
 const EVENTS = ['INSERT', 'UPDATE', 'DELETE'] as const;
 
 async function describeTables(tx: Tx): Promise<Table[]> {
-  const rows = await tx.all<{ owner: string; name: string; pk: number }>(
-    `SELECT t.name AS owner, c.name, c.pk FROM sqlite_schema t, pragma_table_info(t.name) c
-     WHERE t.type = 'table' AND t.name IN ${LIST} ORDER BY c.cid`,
+  const rows = await tx.all<{ owner: string; name: string; pk: number; wr: number }>(
+    `SELECT t.name AS owner, t.wr, c.name, c.pk FROM pragma_table_list t, pragma_table_info(t.name) c
+     WHERE t.name IN ${LIST} ORDER BY c.cid`,
     [JSON.stringify(BOOK_TABLES)],
   );
   return BOOK_TABLES.map((name) => {
@@ -36,6 +38,7 @@ async function describeTables(tx: Tx): Promise<Table[]> {
       name,
       columns: own.map((column) => column.name),
       keys: own.filter(({ pk }) => pk > 0).map((column) => column.name),
+      hasRowid: own.every(({ wr }) => wr === 0),
     };
   });
 }
@@ -44,19 +47,19 @@ async function describeTables(tx: Tx): Promise<Table[]> {
 export async function watchTables(tx: Tx): Promise<void> {
   await tx.run(
     `CREATE TEMP TABLE IF NOT EXISTS undoLog
-     (seq INTEGER PRIMARY KEY AUTOINCREMENT, owner TEXT, key TEXT, was TEXT)`,
+     (seq INTEGER PRIMARY KEY AUTOINCREMENT, owner TEXT, key TEXT, was TEXT, place INTEGER)`,
   );
   const pack = (row: string, columns: string[]): string =>
     `json_array(${columns.map((column) => `${row}.${column}`).join()})`;
-  for (const { name, columns, keys } of await describeTables(tx)) {
+  for (const { name, columns, keys, hasRowid } of await describeTables(tx)) {
     for (const event of EVENTS) {
       const entry =
         event === 'INSERT'
-          ? `${pack('new', keys)}, NULL`
-          : `${pack('old', keys)}, ${pack('old', columns)}`;
+          ? `${pack('new', keys)}, NULL, NULL`
+          : `${pack('old', keys)}, ${pack('old', columns)}, ${hasRowid ? 'old.rowid' : 'NULL'}`;
       await tx.run(
         `CREATE TEMP TRIGGER undo_${name}_${event} AFTER ${event} ON main.${name}
-         BEGIN INSERT INTO undoLog (owner, key, was) VALUES ('${name}', ${entry}); END`,
+         BEGIN INSERT INTO undoLog (owner, key, was, place) VALUES ('${name}', ${entry}); END`,
       );
     }
   }
@@ -77,13 +80,18 @@ export async function revertLogged(tx: Tx): Promise<void> {
   const unpack = (json: string, columns: string[]): string =>
     columns.map((_, index) => `${json} ->> ${index}`).join();
   const earliest =
-    '(SELECT min(seq), key, was FROM undoLog WHERE owner = ? AND seq <= ? GROUP BY key)';
+    '(SELECT min(seq), key, was, place FROM undoLog WHERE owner = ? AND seq <= ? GROUP BY key)';
   const tables = (await describeTables(tx)).flatMap((table) =>
     touched.filter(({ owner }) => owner === table.name).map(({ last }) => ({ ...table, last })),
   );
-  for (const { name, columns, last } of tables) {
+  for (const { name, columns, hasRowid, last } of tables) {
+    const withRowid = (sql: string): string => (hasRowid ? sql : '');
+    // A row whose place has been taken goes in last, so that it cannot take another's.
+    const freePlace = `iif(place IN (SELECT rowid FROM ${name}), NULL, place) AS free,`;
     await tx.run(
-      `INSERT INTO ${name} (${columns.join()}) SELECT ${unpack('was', columns)} FROM ${earliest} WHERE was IS NOT NULL
+      `INSERT INTO ${name} (${withRowid('rowid,')} ${columns.join()})
+       SELECT ${withRowid(freePlace)} ${unpack('was', columns)} FROM ${earliest}
+       WHERE was IS NOT NULL ${withRowid('ORDER BY free NULLS LAST')}
        ON CONFLICT DO UPDATE SET ${columns.map((column) => `${column} = excluded.${column}`).join()}`,
       [name, last],
     );
