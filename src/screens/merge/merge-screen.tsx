@@ -4,6 +4,7 @@ import Merge from 'lucide-react-native/icons/merge';
 import type { ReactNode } from 'react';
 import { readProfile } from '../../book/habits';
 import { findTwins, mergeClients } from '../../book/merge';
+import { asLines } from '../../domain/import/tidy';
 import type { Identity, Twins } from '../../domain/merge';
 import { mergeText } from '../../i18n/text/merge';
 import { useText } from '../../i18n/use-text';
@@ -18,7 +19,6 @@ import { showToast } from '../../ui/toast';
 import { useBook, useRead } from '../shared/book';
 import { ClientSheet } from '../shared/client-search';
 import { useCountry } from '../shared/country';
-import { dotted } from '../shared/naming';
 import { useWrite } from '../shared/write';
 import { MergeSheet } from './merge-sheet';
 
@@ -73,7 +73,7 @@ export function MergeScreen(): ReactNode {
   }): ReactNode => (
     <Row
       title={`${a.name} + ${b.name}`}
-      detail={dotted(show(a.phone), shared === 'sameName' && show(b.phone))}
+      detail={asLines([show(a.phone), show(b.phone)])}
       trailing={<Tag label={t(shared)} />}
       onPress={() => merge(a.id, b.id)}
     />
