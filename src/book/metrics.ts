@@ -1,7 +1,7 @@
 import type { Money } from '../domain/money';
 import { bucketsOf, includesDay, matchingDay, shifted, type Period } from '../domain/periods';
 import { DAY, dayOf, type DayRange, type Weekday } from '../domain/time';
-import { DONE_IN_SCOPE, scopeParams, type Scope } from './scope';
+import type { Scope } from './scope';
 import type { Tx } from './tx';
 import { countUnmarked } from './unmarked';
 
