@@ -21,7 +21,7 @@ test('contacts appear on return from the phone’s settings, and a known number 
   useAddressBook.setState({ access: 'granted' });
   act(() => app.system.resumeAt(NOW));
   await settle();
-  await type('Search by name or phone', '201 555');
+  await type('Search by name or phone', '201 555 0101');
   await tap(/^Select all/, 'checkbox');
   await tap('Continue with 2 contacts');
   await tap('Import 1');
