@@ -48,6 +48,14 @@ export class App {
     );
   }
 
+  /** Waits until the screen has stopped changing. */
+  async settle() {
+    for (let before, now = ''; now !== before; now = await this.page.content()) {
+      before = now;
+      await this.page.waitForTimeout(100);
+    }
+  }
+
   /** A string must match the whole name. */
   control = (name: Name, role: Role = 'button') => this.page.getByRole(role, { name, exact: true });
 
