@@ -12,7 +12,8 @@ export function inputsFor(random: Random, book: { records; now: number }, slips:
   const list = (min, max, item) => Array.from({ length: int(min, max) }, item);
   const orWrong = (right, ...wrong) => (chance(slips) ? pick(wrong) : right);
   const orNull = (value) => (chance(0.4) ? null : value);
-  const row = (table) => pick(book.records[table]);
+  // Half the picks go to the newest few, so that steps often meet on one record.
+  const row = (table) => pick(book.records[table].slice(chance(0.5) ? -2 : 0));
 
   const any = {
     pick,

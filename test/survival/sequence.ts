@@ -16,7 +16,7 @@ import { holdToLimits } from './steps/plan';
 
 const OPENED_AT = Date.parse('2027-01-14T08:00+05:45');
 const SLIPS = 0.04;
-const WEIGHTS = { undo: 8, bookAppointment: 5, editAppointment: 3, addService: 5 };
+const WEIGHTS = { undo: 8, bookAppointment: 5, editAppointment: 3, addService: 5, saveWait: 3 };
 
 /** Each seed favours some steps and neglects others, which is how a short run reaches a limit. */
 function stepPicker(random) {
