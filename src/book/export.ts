@@ -16,17 +16,14 @@ export async function countBookings(tx: Tx, { from, to }: DayRange): Promise<num
   return count;
 }
 
+interface PagedQuery extends DayRange {
+  take: (page: Booking[], fraction: number) => Promise<void> | void;
+}
+
 const PAGE = 500;
 
 /** Hands over the period's bookings a page at a time, so that memory does not grow with the book. */
-export async function pageBookings(
-  tx: Tx,
-  {
-    from,
-    to,
-    take,
-  }: DayRange & { take: (page: Booking[], fraction: number) => Promise<void> | void },
-): Promise<void> {
+export async function pageBookings(tx: Tx, { from, to, take }: PagedQuery): Promise<void> {
   const total = await countBookings(tx, { from, to });
   let last = { start: at(from), id: '' };
   for (let done = 0; done < total; done += PAGE) {

@@ -4,6 +4,7 @@ import type { Client, Timing } from '../domain/model';
 import { dayOf, type WallTime } from '../domain/time';
 import { findFreeSlots, outsideHours } from './availability';
 import { findClashes, type Clash } from './clashes';
+import { LIST } from './rows';
 import { readShop } from './shop';
 import type { Tx } from './tx';
 
@@ -67,6 +68,6 @@ export const byLastVisit = (tx: Tx, ids: readonly string[]): Promise<Candidate[]
   tx.all(
     `SELECT id, name, phone,
        (SELECT max(start) FROM appointments WHERE clientId = c.id AND status = 'done') AS lastVisit
-     FROM clients c WHERE id IN (SELECT value FROM json_each(?)) ORDER BY lastVisit DESC, folded`,
+     FROM clients c WHERE id IN ${LIST} ORDER BY lastVisit DESC, folded`,
     [JSON.stringify(ids)],
   );

@@ -1,7 +1,6 @@
-import { asLines } from './import/tidy';
 import type { Client, ClientSummary } from './model';
 import { phoneKey } from './phone-key';
-import { fold } from './text';
+import { asLines, fold } from './text';
 
 /** Which of the two records' names and phones the merged client goes by. */
 export type Identity = Pick<Client, 'name' | 'phone'>;
@@ -11,12 +10,12 @@ const wordsOf = (name: string): string[] => fold(name).split(' ');
 const isWithin = (part: readonly string[], whole: readonly string[]): boolean =>
   part.every((word) => whole.some((own) => own === word || (word.length === 1 && own[0] === word)));
 
-/** Counts letters and accents. */
-const fullness = (name: string): number => name.normalize('NFD').replace(/[ ,.]/g, '').length;
+/** An accent counts as a letter. */
+const letterCount = (name: string): number => name.normalize('NFD').replace(/[ ,.]/g, '').length;
 
 /** The fuller name, and the first record's phone if it has one. */
 export const likelyIdentity = (a: ClientSummary, b: ClientSummary): Identity => ({
-  name: fullness(b.name) > fullness(a.name) ? b.name : a.name,
+  name: letterCount(b.name) > letterCount(a.name) ? b.name : a.name,
   phone: a.phone ?? b.phone,
 });
 

@@ -17,17 +17,33 @@ export function paced(onProgress: OnProgress): Step {
   };
 }
 
+/** For a job that no screen waits on. */
+export const unpaced: Step = () => Promise.resolve();
+
 /** For a part of a job, which fills that stretch of its progress. */
 export const between =
-  (step: Step, from: number, to: number): Step =>
+  (pace: Step, from: number, to: number): Step =>
   (fraction) =>
-    step(from + (to - from) * fraction);
+    pace(from + (to - from) * fraction);
 
 /** For a job that goes through `total` records, a number at a time. */
 export function counting<Result>(
-  step: (fraction: number) => Result,
+  report: (fraction: number) => Result,
   total: number,
 ): (more: number) => Result {
   let done = 0;
-  return (more) => step((done += more) / total);
+  return (more) => report((done += more) / total);
+}
+
+export async function mapPaced<Item, Output>(
+  items: readonly Item[],
+  pace: Step,
+  work: (item: Item) => Output | Promise<Output>,
+): Promise<Output[]> {
+  const outputs: Output[] = [];
+  for (const item of items) {
+    await pace(outputs.length / items.length);
+    outputs.push(await work(item));
+  }
+  return outputs;
 }

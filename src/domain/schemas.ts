@@ -17,6 +17,7 @@ export const MAX_LENGTH = {
 };
 export const MAX_LINES = 20;
 export const MAX_CLEANUP_MIN = 120;
+export const LAST_DAY = dayFrom(2200, 1, 1);
 
 export const whole = (min: number, max: number, code: RefusalCode): v.GenericSchema<number> =>
   v.custom<number>(
@@ -39,9 +40,9 @@ export const id = v.pipe(v.string(), v.nonEmpty('required'), v.maxLength(128, 't
 export const phone = v.pipe(v.string(), v.regex(/^\+[1-9]\d{5,14}$/, 'badPhone'));
 export const price = whole(0, MAX_PRICE, 'badPrice');
 export const duration = whole(5, 480, 'badDuration');
-export const rate = whole(0, 10_000, 'badRate');
+const rate = whole(0, 10_000, 'badRate');
 export const notes = text(MAX_LENGTH.notes);
-export const wallTime = whole(0, at(dayFrom(2200, 1, 1)), 'badDate');
+export const wallTime = whole(0, at(LAST_DAY), 'badDate');
 
 const timeOfDay = whole(0, DAY, 'invalid');
 

@@ -17,3 +17,9 @@ export const wellFormed = (text: string): string =>
   text.replace(/[\ud800-\udbff][\udc00-\udfff]|[\0\ud800-\udfff]/g, (found) =>
     found.length === 2 ? found : '',
   );
+
+export const clipped = (text: string, max: number): string => wellFormed(text.slice(0, max)).trim();
+
+/** Each distinct part that is not empty, on its own line. */
+export const asLines = (parts: readonly (string | false | null | undefined)[]): string =>
+  [...new Set(parts)].filter(Boolean).join('\n');

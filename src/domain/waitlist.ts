@@ -2,9 +2,9 @@ import * as v from 'valibot';
 import { freeSlots, type Availability, type Slot } from './availability';
 import { gapsIn, type Gap } from './gaps';
 import type { Timing } from './model';
-import { id, MAX_LINES, whole } from './schemas';
+import { id, LAST_DAY, MAX_LINES, whole } from './schemas';
 import { clip, merge, subtract, type Span } from './spans';
-import { at, DAY, dayFrom, type Day, type TimeOfDay, type WallTime } from './time';
+import { at, DAY, type Day, type TimeOfDay, type WallTime } from './time';
 
 export const PARTS_OF_DAY = ['any', 'morning', 'afternoon', 'evening'] as const;
 type PartOfDay = (typeof PARTS_OF_DAY)[number];
@@ -28,7 +28,7 @@ export const wantSchema = v.object({
   barberId: v.nullable(id),
   serviceIds: v.pipe(v.array(id), v.maxLength(MAX_LINES, 'tooManyServices')),
   days: v.pipe(
-    v.array(whole(0, dayFrom(2200, 1, 1), 'badDate')),
+    v.array(whole(0, LAST_DAY, 'badDate')),
     v.nonEmpty('required'),
     v.transform((days) => [...new Set(days)].sort((a, b) => a - b)),
   ),
@@ -44,6 +44,8 @@ export const daysLeft = (
   now: WallTime,
 ): Day[] => days.filter((day) => at(day, HOURS[partOfDay].end) > now);
 
+// Finer than the slot step, since a cancellation can free 10:50–11:20 between two bookings.
+const GRID_MIN = 5;
 const LONG_VISIT_MIN = 60;
 
 /** Open time is still ahead, but bookings leave no room in it for the longest service, or for an hour. */
@@ -57,9 +59,6 @@ export function isFull(
     gapsIn(own, now, Math.min(longest, LONG_VISIT_MIN)).length > 0;
   return !hasRoom(day) && hasRoom(day.map((own) => ({ ...own, free: own.open })));
 }
-
-// Finer than the slot step, since a cancellation can free 10:50–11:20 between two bookings.
-const GRID_MIN = 5;
 
 interface Fit extends Pick<Want, 'barberId' | 'days' | 'partOfDay'> {
   lines: readonly Timing[];

@@ -5,7 +5,7 @@ import type { Tx } from '../tx';
 import { SCRATCH, takeSnapshot, withScratch, type Phone, type Turn } from './scratch';
 
 /** How many are kept of each kind: daily, before a restore, and before an update. */
-export const KEPT = { daily: 7, restore: 3, update: 2 };
+const KEPT = { daily: 7, restore: 3, update: 2 };
 /** No copy is kept longer, so a deleted client is gone from the phone by then. */
 export const KEPT_DAYS = 30;
 

@@ -31,7 +31,7 @@ function decode(decoder: TextDecoder, piece?: Uint8Array): string {
  */
 export async function parseInPieces(
   bytes: Uint8Array,
-  step: Step,
+  pace: Step,
   pieceBytes = PIECE_BYTES,
 ): Promise<Record<string, unknown>> {
   const decoder = new TextDecoder('utf-8', { fatal: true });
@@ -62,7 +62,7 @@ export async function parseInPieces(
   }
 
   for (let offset = 0; offset < bytes.length; offset += pieceBytes) {
-    await step(offset / bytes.length);
+    await pace(offset / bytes.length);
     text += decode(decoder, bytes.subarray(offset, offset + pieceBytes));
     if (/^\s*[^\s{]/.test(outline || text)) throw new BadBackup('otherFormat');
     // The last brace nearly always opens a record, and a right guess spares scanning up to it.

@@ -73,8 +73,8 @@ function checker(name: string, part: Part, keys: Keys): (item: unknown) => objec
 /** Checks a whole file without touching the book. Throws `BadBackup` at its first fault. */
 export async function readBackup(picked: PickedFile, onProgress: OnProgress): Promise<Backup> {
   if (picked.size > MAX_BACKUP_MB * 1e6) throw new BadBackup('tooLarge');
-  const step = paced(onProgress);
-  const file = await parseInPieces(await picked.bytes(), between(step, 0, 0.4));
+  const pace = paced(onProgress);
+  const file = await parseInPieces(await picked.bytes(), between(pace, 0, 0.4));
   if (file.format !== FORMAT) throw new BadBackup('otherFormat');
   if (file.version !== VERSION) throw fault('otherVersion', 'version', file.version);
   const exportedAt = v.safeParse(stamp.read, file.exportedAt);
@@ -86,7 +86,7 @@ export async function readBackup(picked: PickedFile, onProgress: OnProgress): Pr
     return { name, part, items: items as unknown[] };
   });
   const total = lists.reduce((sum, { items }) => sum + items.length, 0);
-  const advance = counting(between(step, 0.4, 1), total);
+  const advance = counting(between(pace, 0.4, 1), total);
   const keys: Keys = {};
   const rows: Partial<Record<Table, Item[]>> = {};
   const settings = checker('settings', SETTINGS, keys)(file.settings);

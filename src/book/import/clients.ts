@@ -5,8 +5,8 @@ import {
   type Source,
   type Tally,
 } from '../../domain/import/outcomes';
-import type { Step } from '../../domain/progress';
 import type { Candidate } from '../../domain/import/people';
+import { unpaced, type Step } from '../../domain/progress';
 import { addClients } from '../clients';
 import { roomFor } from '../limits';
 import type { Tx } from '../tx';
@@ -18,17 +18,23 @@ export async function knownClients(tx: Tx): Promise<KnownClients> {
   };
 }
 
+interface ClientImport {
+  candidates: readonly Candidate[];
+  source: Source;
+  pace?: Step;
+}
+
 const PAGE = 500;
 
 /** Adds the new ones, as far as the plan allows. */
 export async function importClients(
   tx: Tx,
-  { candidates, source, pace }: { candidates: readonly Candidate[]; source: Source; pace?: Step },
+  { candidates, source, pace = unpaced }: ClientImport,
 ): Promise<Tally> {
   const outcomes = outcomesOf(candidates, source, await knownClients(tx));
   const added = candidates.filter((_, index) => outcomes[index] === 'new');
   for (let done = 0; done < added.length; done += PAGE) {
-    await pace?.(done / added.length);
+    await pace(done / added.length);
     await addClients(
       tx,
       added.slice(done, done + PAGE).map(({ client }) => client),

@@ -5,12 +5,10 @@ import {
   type KnownEvents,
   type PlannedAppointment,
 } from '../../domain/import/event-plan';
-import { clipped } from '../../domain/import/tidy';
 import { tally, type Tally } from '../../domain/import/outcomes';
-import { mapPaced } from '../../domain/import/pace';
-import type { Step } from '../../domain/progress';
+import { mapPaced, unpaced, type Step } from '../../domain/progress';
 import { MAX_LENGTH } from '../../domain/schemas';
-import { fold } from '../../domain/text';
+import { clipped, fold } from '../../domain/text';
 import { at, dayOf } from '../../domain/time';
 import { bookAppointment } from '../appointments';
 import { bookingsDuring } from '../bookings';
@@ -37,7 +35,7 @@ export async function knownEvents(tx: Tx): Promise<KnownEvents> {
 
 export async function importEvents(
   tx: Tx,
-  { pace, ...input }: CalendarImport & { pace?: Step },
+  { pace = unpaced, ...input }: CalendarImport & { pace?: Step },
 ): Promise<Tally> {
   const planned = planEvents(input, await knownEvents(tx));
   const added = new Map<string, string>();

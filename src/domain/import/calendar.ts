@@ -1,11 +1,10 @@
-import { between, type Step } from '../progress';
+import { between, mapPaced, unpaced, type Step } from '../progress';
 import type { Span } from '../spans';
 import { at, DAY, dayFrom, dayOf, isoDay, partsOf, type Day } from '../time';
 import { inShop, readEntry, type Entry, type Moment } from './calendar-entry';
 import { startsOf, zonesOf, type Zones } from './calendar-time';
 import { checkCount, FileFault } from './limits';
 import { isGarbled, tidy } from './tidy';
-import { mapPaced } from './pace';
 
 export const ID_PREFIX = 'ics-';
 
@@ -95,10 +94,17 @@ const unreadable = (block: string): CalendarEvent => ({
   fault: 'badEvent',
 });
 
+export interface CalendarOptions {
+  from: Day;
+  /** The shop's. */
+  zone: string;
+  pace?: Step;
+}
+
 /** The occurrences in the year that starts on `from`, in order, then the events that could not be read. */
 export async function readCalendar(
   text: string,
-  { from, zone, pace }: { from: Day; zone: string; pace?: Step },
+  { from, zone, pace = unpaced }: CalendarOptions,
 ): Promise<CalendarEvent[]> {
   if (!/END:VCALENDAR/i.test(text.trimEnd().slice(-200))) throw new FileFault('cutShort');
   const { year, month, date } = partsOf(from);
@@ -111,7 +117,7 @@ export async function readCalendar(
   const faulty: CalendarEvent[] = [];
   const entries: Entry[] = [];
   const changes = new Map<string, Entry[]>();
-  await mapPaced(blocks, pace && between(pace, 0, 0.5), (block) => {
+  await mapPaced(blocks, between(pace, 0, 0.5), (block) => {
     try {
       const entry = readEntry(block, zones);
       entries.push(entry);
@@ -124,7 +130,7 @@ export async function readCalendar(
 
   const found: Occurrence[] = [];
   let endless = 0;
-  await mapPaced(entries, pace && between(pace, 0.5, 1), (entry) => {
+  await mapPaced(entries, between(pace, 0.5, 1), (entry) => {
     const { title, uid, rules, added } = entry;
     const isSeries = rules.length + added.length > 0;
     try {

@@ -1,11 +1,11 @@
+import * as v from 'valibot';
 import { clashes, type Placement } from '../busy';
 import { linesFor, totalDuration } from '../lines';
 import type { Booking, Line, Shop } from '../model';
-import { MAX_LENGTH, MAX_LINES } from '../schemas';
-import { fold } from '../text';
+import { duration, MAX_LENGTH, MAX_LINES } from '../schemas';
+import { asLines, clipped, fold } from '../text';
 import { DAY, dayOf, type Day } from '../time';
 import { isAllDay, isUsable, type CalendarEvent, type Occurrence } from './calendar';
-import { asLines, clipped } from './tidy';
 import type { Outcome } from './outcomes';
 import type { Title } from './titles';
 
@@ -42,9 +42,6 @@ export interface PlannedEvent {
   remark?: 'whichClient' | 'noRoom' | 'clash' | 'clipped';
 }
 
-const SHORTEST_LINE = 5;
-const LONGEST_LINE = 480;
-
 /** An appointment is as long as its services, so they stretch to the event. None, if they cannot. */
 function fitted(lines: readonly Line[], minutes: number): Line[] {
   let left = { minutes, usual: totalDuration(lines, 0) };
@@ -53,9 +50,7 @@ function fitted(lines: readonly Line[], minutes: number): Line[] {
     left = { minutes: left.minutes - durationMin, usual: left.usual - line.durationMin };
     return { ...line, durationMin };
   });
-  const fits = stretched.every(
-    ({ durationMin }) => durationMin >= SHORTEST_LINE && durationMin <= LONGEST_LINE,
-  );
+  const fits = stretched.every(({ durationMin }) => v.is(duration, durationMin));
   return fits && lines.length <= MAX_LINES ? stretched : [];
 }
 

@@ -2,8 +2,8 @@ import type { Client, Rating } from '../model';
 import { phoneKey } from '../phone-key';
 import { isMobile, readPhone } from '../phones';
 import { MAX_LENGTH } from '../schemas';
-import { fold } from '../text';
-import { asLines, clipped, isGarbledName, tidy } from './tidy';
+import { asLines, clipped, fold } from '../text';
+import { isGarbledName, tidy } from './tidy';
 
 export interface LabelledPhone {
   label: string;

@@ -1,6 +1,4 @@
-import type { Step } from '../progress';
-import type { Day } from '../time';
-import { readCalendar, type CalendarEvent } from './calendar';
+import { readCalendar, type CalendarEvent, type CalendarOptions } from './calendar';
 import { decode } from './decode';
 import { FileFault, MAX_FILE_MB } from './limits';
 import type { Person } from './people';
@@ -16,7 +14,7 @@ const NOT_A_TABLE = /^(?:[<{]|\[\s*[{["\]]|%PDF)|\0[^\0\n]{1,3}\0/;
 /** Judges a file by its content, since chats and drives rename files. Throws a `FileFault`. */
 export async function readFile(
   file: { size: number; bytes(): Promise<Uint8Array> },
-  calendar: { from: Day; zone: string; pace?: Step },
+  calendar: CalendarOptions,
 ): Promise<Contents> {
   if (file.size > MAX_FILE_MB * 1e6) throw new FileFault('tooLarge');
   const text = decode(await file.bytes()).replace(/\r\r?\n|\r/g, '\n');

@@ -1,7 +1,6 @@
 import type { Rating } from '../model';
-import { fold } from '../text';
+import { asLines, fold } from '../text';
 import type { Role } from './columns';
-import { asLines } from './tidy';
 import type { Person } from './people';
 import type { Table } from './table';
 

@@ -1,4 +1,4 @@
-import { wellFormed } from '../text';
+import { clipped, wellFormed } from '../text';
 
 /** One line of text, without the invisible marks that copying and pasting leaves behind. */
 export const tidy = (text: string): string =>
@@ -8,16 +8,10 @@ export const tidy = (text: string): string =>
     .trim()
     .normalize();
 
-export const clipped = (text: string, max: number): string => wellFormed(text.slice(0, max)).trim();
-
 const EXCERPT_LENGTH = 26;
 
 export const excerpt = (text: string): string =>
   tidy(text.length > EXCERPT_LENGTH ? `${clipped(text, EXCERPT_LENGTH)}…` : text);
-
-/** Each distinct part that is not empty, on its own line. */
-export const asLines = (parts: readonly (string | false | null | undefined)[]): string =>
-  [...new Set(parts)].filter(Boolean).join('\n');
 
 /** Letters that were lost, or UTF-8 that was once read as something else: JosÃ©. */
 export const isGarbled = (text: string): boolean =>

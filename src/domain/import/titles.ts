@@ -1,8 +1,7 @@
 import { parsePhrase, type Phrase } from '../phrase/parse';
 import type { Phrasebook } from '../phrase/phrasebook';
-import type { Step } from '../progress';
+import { mapPaced, unpaced } from '../progress';
 import { isAllDay, isUsable, type CalendarEvent } from './calendar';
-import { mapPaced } from './pace';
 
 export interface Title extends Pick<Phrase, 'client' | 'serviceIds' | 'barberId'> {
   /** The words that named none of those. */
@@ -15,7 +14,7 @@ const MAX_TITLE_LENGTH = 200;
 export async function readTitles(
   events: readonly CalendarEvent[],
   phrasebook: Phrasebook,
-  pace?: Step,
+  pace = unpaced,
 ): Promise<Map<string, Title>> {
   const titles = new Map<string, Title>();
   await mapPaced(events.filter(isUsable), pace, (event) => {

@@ -1,8 +1,7 @@
 // The vCard libraries leave version 2.1's quoted-printable undecoded, and Android still writes it.
-import { wellFormed } from '../text';
+import { asLines, wellFormed } from '../text';
 import { decode } from './decode';
 import { checkCount, FileFault } from './limits';
-import { asLines } from './tidy';
 import type { Person } from './people';
 
 interface Property {

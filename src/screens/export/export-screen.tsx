@@ -3,6 +3,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
 import { countBookings } from '../../book/export';
 import { countLimited } from '../../book/limits';
+import { LAST_DAY } from '../../domain/schemas';
 import { dayFrom, isoDay, partsOf, startOfMonth, type Day, type DayRange } from '../../domain/time';
 import { exportText } from '../../i18n/text/export';
 import { settingsText } from '../../i18n/text/settings';
@@ -34,7 +35,7 @@ const PERIODS = [
 type Period = (typeof PERIODS)[number];
 
 function daysOf(period: Exclude<Period, 'otherDates'>, today: Day): DayRange {
-  if (period === 'everything') return { from: 0, to: dayFrom(2200, 1, 1) };
+  if (period === 'everything') return { from: 0, to: LAST_DAY };
   const back = period.startsWith('last') ? 1 : 0;
   const year = partsOf(today).year - back;
   return period.endsWith('Year')

@@ -1,8 +1,8 @@
 import type { Book } from '../../book/book';
 import { allClients, pageBookings } from '../../book/export';
 import { readShop } from '../../book/shop';
-import type { Step } from '../../domain/progress';
 import type { Booking } from '../../domain/model';
+import { unpaced } from '../../domain/progress';
 import type { AddRows, Cell } from '../../domain/spreadsheet';
 import { dayOf, isoDay, isoTime, timeOf, type DayRange } from '../../domain/time';
 import type { exportText } from '../../i18n/text/export';
@@ -31,7 +31,7 @@ export async function writeClients({ book, t, addRows }: Writing): Promise<void>
 export async function writeAppointments(
   { book, t, addRows }: Writing,
   period: DayRange,
-  pace?: Step,
+  pace = unpaced,
 ): Promise<void> {
   const barbers = new Map((await book.read(readShop)).barbers.map(({ id, name }) => [id, name]));
   const statuses = {
@@ -64,7 +64,7 @@ export async function writeAppointments(
     ...period,
     take(page, fraction) {
       addRows(page.map((booking) => columns.map(([, cell]) => cell(booking))));
-      return pace?.(fraction);
+      return pace(fraction);
     },
   });
 }

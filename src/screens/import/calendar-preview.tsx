@@ -3,7 +3,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { importEvents, knownEvents } from '../../book/import/events';
 import { isUsable } from '../../domain/import/calendar';
 import { planEvents, type CalendarImport, type PlannedEvent } from '../../domain/import/event-plan';
-import { asLines } from '../../domain/import/tidy';
+import { asLines } from '../../domain/text';
 import { importText } from '../../i18n/text/import';
 import { importFaultText } from '../../i18n/text/import-faults';
 import { useText } from '../../i18n/use-text';

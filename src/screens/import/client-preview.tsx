@@ -1,10 +1,10 @@
 import { useMemo, type ReactNode } from 'react';
 import { importClients, knownClients } from '../../book/import/clients';
-import { excerpt } from '../../domain/import/tidy';
 import { outcomesOf, type Source } from '../../domain/import/outcomes';
-import { mapPaced } from '../../domain/import/pace';
 import { candidateOf, type Candidate, type Person } from '../../domain/import/people';
+import { excerpt } from '../../domain/import/tidy';
 import { needsCountry } from '../../domain/phones';
+import { mapPaced } from '../../domain/progress';
 import { importText } from '../../i18n/text/import';
 import { importFaultText } from '../../i18n/text/import-faults';
 import { useText } from '../../i18n/use-text';

@@ -1,6 +1,7 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { reachable } from '../../domain/import/people';
+import { searchWords } from '../../domain/search';
 import { fold } from '../../domain/text';
 import { importText } from '../../i18n/text/import';
 import { pickerText } from '../../i18n/text/pickers';
@@ -38,13 +39,10 @@ export function ContactPicker({ entries, selected, onChange }: ContactPickerProp
   const [text, setText] = useState('');
 
   const shown = useMemo(() => {
-    const typed = fold(text)
-      .replace(/(\d) (?=\d)/g, '$1')
-      .split(' ')
-      .map((word) => ({ start: ` ${word}`, dialled: word.replace(/^0+(?=\d)/, '') }));
+    const typed = searchWords(text);
     return entries
       .filter(({ words, digits }) =>
-        typed.every(({ start, dialled }) => words.includes(start) || digits.includes(dialled)),
+        typed.every(({ inName, inPhone }) => words.includes(inName) || digits.includes(inPhone)),
       )
       .map(({ contact }) => contact);
   }, [entries, text]);

@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useState } from 'react';
-import { mapPaced } from '../../domain/import/pace';
+import { mapPaced } from '../../domain/progress';
 import type { ContactsAccess } from '../../ports/contacts';
 import type { RunPaced } from '../shared/pace';
 import { usePorts } from '../shared/ports';
