@@ -13,7 +13,11 @@ const executablePath =
 if (!executablePath)
   throw new Error('Chromium is not on the PATH. Install it, or set CHROMIUM to its program file.');
 
-export const launchOptions = { executablePath };
+export const launchOptions = {
+  executablePath,
+  // Without a graphics card, Chromium's own software drawing is far quicker than an emulated card.
+  args: ['--disable-gpu-compositing', '--disable-gpu-rasterization'],
+};
 
 export const PHONE = {
   viewport: { width: 360, height: 740 },

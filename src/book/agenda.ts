@@ -24,18 +24,21 @@ export interface Agenda {
 export async function readAgenda(tx: Tx, query: AgendaQuery): Promise<Agenda> {
   const shown = ({ barberId }: { barberId: string | null }): boolean =>
     barberId === null || barberId === (query.barberId ?? barberId);
-  const overnight = await selectBookings(
-    tx,
-    `WHERE a.start >= ?1 - ${DAY} AND a.start < ?1 AND a.end > ?1 AND a.status <> 'cancelled' ORDER BY a.start`,
-    [at(query.from)],
-  );
-  return {
-    bookings: (await bookingsOn(tx, query)).filter(shown),
-    overnight: overnight.filter(shown),
-    timeOff: (await exceptionsOn(tx, query)).filter(
-      (exception) => exception.kind === 'off' && shown(exception),
+  const [bookings, overnight, exceptions, availability] = await Promise.all([
+    bookingsOn(tx, query),
+    selectBookings(
+      tx,
+      `WHERE a.start >= ?1 - ${DAY} AND a.start < ?1 AND a.end > ?1 AND a.status <> 'cancelled' ORDER BY a.start`,
+      [at(query.from)],
     ),
-    availability: await readAvailability(tx, query),
+    exceptionsOn(tx, query),
+    readAvailability(tx, query),
+  ]);
+  return {
+    bookings: bookings.filter(shown),
+    overnight: overnight.filter(shown),
+    timeOff: exceptions.filter((exception) => exception.kind === 'off' && shown(exception)),
+    availability,
   };
 }
 

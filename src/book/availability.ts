@@ -7,13 +7,15 @@ import {
 } from '../domain/availability';
 import type { Placement } from '../domain/busy';
 import { shortestService } from '../domain/lines';
-import type { Shop, Timing } from '../domain/model';
+import type { Timing } from '../domain/model';
 import { subtract } from '../domain/spans';
 import { at, dayOf, type DayRange } from '../domain/time';
 import { skippedSpans } from '../domain/zone';
+import { listBarbers } from './barbers';
 import { placementsDuring } from './bookings';
 import { exceptionsOn } from './exceptions';
-import { readShop } from './shop';
+import { listServices } from './services';
+import { readSettings } from './shop';
 import type { Tx } from './tx';
 
 export interface AvailabilityQuery extends DayRange {
@@ -23,38 +25,36 @@ export interface AvailabilityQuery extends DayRange {
   ignoreId?: string;
 }
 
-async function emptyDiary(
-  tx: Tx,
-  shop: Shop,
-  { from, to, barberId }: AvailabilityQuery,
-): Promise<Diary> {
+async function emptyDiary(tx: Tx, { from, to, barberId }: AvailabilityQuery): Promise<Diary> {
+  const [{ week }, barbers, exceptions] = await Promise.all([
+    readSettings(tx),
+    listBarbers(tx),
+    exceptionsOn(tx, { from, to }),
+  ]);
   return {
     from,
     to,
-    week: shop.settings.week,
-    barbers: shop.barbers.filter(({ id, active }) => active && id === (barberId ?? id)),
-    exceptions: await exceptionsOn(tx, { from, to }),
+    week,
+    barbers: barbers.filter(({ id, active }) => active && id === (barberId ?? id)),
+    exceptions,
     bookings: [],
     skipped: skippedSpans({ from, to }, tx.zone),
   };
 }
 
-async function availabilityIn(
-  tx: Tx,
-  shop: Shop,
-  query: AvailabilityQuery,
-): Promise<Availability[]> {
-  // The day after is read too, since a late slot's clean-up can run into it.
-  const taken = await placementsDuring(tx, { start: at(query.from), end: at(query.to + 2) });
-  return availability({
-    ...(await emptyDiary(tx, shop, query)),
-    bookings: taken.filter(({ id }) => id !== query.ignoreId),
-  });
+/** Open and free time for each barber on each day. */
+export async function readAvailability(tx: Tx, query: AvailabilityQuery): Promise<Availability[]> {
+  const [diary, taken] = await Promise.all([
+    emptyDiary(tx, query),
+    // The day after is read too, since a late slot's clean-up can run into it.
+    placementsDuring(tx, { start: at(query.from), end: at(query.to + 2) }),
+  ]);
+  return availability({ ...diary, bookings: taken.filter(({ id }) => id !== query.ignoreId) });
 }
 
 /** The same days as if nothing were booked. */
 export async function readOpenHours(tx: Tx, query: AvailabilityQuery): Promise<Availability[]> {
-  return availability(await emptyDiary(tx, await readShop(tx), query));
+  return availability(await emptyDiary(tx, query));
 }
 
 /** Those of the placements that do not lie wholly in their barber's open time. */
@@ -76,10 +76,8 @@ export async function outsideHours(tx: Tx, placements: readonly Placement[]): Pr
   });
 }
 
-/** Open and free time for each barber on each day. */
-export async function readAvailability(tx: Tx, query: AvailabilityQuery): Promise<Availability[]> {
-  return availabilityIn(tx, await readShop(tx), query);
-}
+export const isOutsideHours = async (tx: Tx, placement: Placement): Promise<boolean> =>
+  (await outsideHours(tx, [placement])).length > 0;
 
 export interface SlotQuery extends AvailabilityQuery {
   /** The services to fit. Absent means the shortest active service; empty means one slot step. */
@@ -88,10 +86,13 @@ export interface SlotQuery extends AvailabilityQuery {
 
 /** Future start times, in order, that save without a clash. */
 export async function findFreeSlots(tx: Tx, query: SlotQuery): Promise<Slot[]> {
-  const shop = await readShop(tx);
-  const stepMin = shop.settings.slotStepMin;
-  const shortest = shortestService(shop.services);
-  return freeSlots(await availabilityIn(tx, shop, query), {
+  const [{ slotStepMin: stepMin }, services, days] = await Promise.all([
+    readSettings(tx),
+    listServices(tx),
+    readAvailability(tx, query),
+  ]);
+  const shortest = shortestService(services);
+  return freeSlots(days, {
     lines: query.lines ?? (shortest ? [shortest] : []),
     stepMin,
     now: tx.now,

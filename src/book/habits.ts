@@ -40,6 +40,6 @@ export async function clientHabits(tx: Tx, clientId: string): Promise<Habits> {
 export type Profile = Client & Habits;
 
 export async function readProfile(tx: Tx, id: string): Promise<Profile | null> {
-  const client = await getClient(tx, id);
-  return client && { ...client, ...(await clientHabits(tx, id)) };
+  const [client, habits] = await Promise.all([getClient(tx, id), clientHabits(tx, id)]);
+  return client && { ...client, ...habits };
 }

@@ -62,9 +62,10 @@ export async function updateSettings(tx: Tx, changes: Partial<Settings>): Promis
 }
 
 export async function readShop(tx: Tx): Promise<Shop> {
-  return {
-    settings: await readSettings(tx),
-    barbers: await listBarbers(tx),
-    services: await listServices(tx),
-  };
+  const [settings, barbers, services] = await Promise.all([
+    readSettings(tx),
+    listBarbers(tx),
+    listServices(tx),
+  ]);
+  return { settings, barbers, services };
 }

@@ -23,9 +23,9 @@ test('a cut that has overrun still counts as in the chair', () => {
   expect(newStarts(day('10:00-10:30', '10:30-11:00'), '10:35', 15)).toEqual(['10:45']);
 });
 
-test('with nobody in the chair the next client waits, unless they are hours away', () => {
-  expect(newStarts(day('09:00-09:30', '09:30-10:00'), '08:50', 10)).toEqual(['09:10', '09:40']);
-  expect(newStarts(day('15:00-15:30'), '08:50', 30)).toEqual([]);
+test('with nobody in the chair the next client waits, unless a long gap comes first', () => {
+  expect(newStarts(day('09:00-09:30', '09:30-10:00'), '07:30', 10)).toEqual(['09:10', '09:40']);
+  expect(newStarts(day('09:00-09:30 done', '15:00-15:30'), '10:00', 30)).toEqual([]);
 });
 
 test('a cancelled booking is a gap, and done ones never move', () => {

@@ -1,7 +1,7 @@
 import { busySpans, type Placement } from './busy';
 import type { WallTime } from './time';
 
-// With nobody in the chair, a delay is taken to be about the next client only if they come this soon.
+// Once the day has begun, an empty chair for longer than this absorbs any delay.
 const NEXT_CLIENT_WITHIN_MIN = 60;
 
 const freeAgain = (booking: Placement): WallTime => busySpans(booking).at(-1)?.end ?? booking.end;
@@ -17,7 +17,8 @@ export function delays<Item extends Placement>(
 ): { booking: Item; by: number }[] {
   const queue = bookings.filter(({ status, end }) => status === 'booked' && end + minutes > now);
   const [first] = queue;
-  if (!first || first.start > now + NEXT_CLIENT_WITHIN_MIN) return [];
+  const dayBegun = bookings.some(({ start }) => start < now);
+  if (!first || (dayBegun && first.start > now + NEXT_CLIENT_WITHIN_MIN)) return [];
 
   const inChair = first.start < now;
   const delayed = [];

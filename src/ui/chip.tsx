@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Icon, type Glyph } from './icon';
 import { Dot } from './marks';
@@ -60,9 +60,16 @@ export function ChipWrap({ children }: { children: ReactNode }): ReactNode {
 }
 
 /** One line of chips that scrolls sideways, edge to edge. */
-export function ChipStrip({ children }: { children: ReactNode }): ReactNode {
+export function ChipStrip({
+  ref,
+  children,
+}: {
+  ref?: Ref<ScrollView>;
+  children: ReactNode;
+}): ReactNode {
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

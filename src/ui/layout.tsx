@@ -1,5 +1,5 @@
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { Text } from './text';
 import { space, useColors, type Space } from './theme';
 
@@ -43,6 +43,13 @@ export function Rule(): ReactNode {
   return <View style={{ height: StyleSheet.hairlineWidth, backgroundColor: useColors().rule }} />;
 }
 
+/** Laid along an edge, it lets scrolling content melt into the page there. */
+export function Fade({ reach, style }: { reach: number; style: ViewStyle }): ReactNode {
+  const backgroundColor = useColors().ground;
+  const boxShadow = `0 0 ${Math.min(reach * 1.5, 24)}px ${reach}px ${backgroundColor}`;
+  return <View style={[styles.fade, { boxShadow, backgroundColor }, style]} />;
+}
+
 interface SectionProps {
   title?: string;
   /** Gives the content the page's margins. Leave it off for rows. */
@@ -76,5 +83,6 @@ const styles = StyleSheet.create({
   inset: { paddingHorizontal: space.lg },
   inline: { flexDirection: 'row', alignItems: 'center' },
   wrap: { flexWrap: 'wrap' },
+  fade: { position: 'absolute', minWidth: 1, minHeight: 1, pointerEvents: 'none' },
   section: { paddingTop: space.lg },
 });

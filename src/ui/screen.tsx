@@ -6,7 +6,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useText } from '../i18n/use-text';
 import { IconButton } from './button';
-import { Column, hiddenIf, Inline } from './layout';
+import { Column, Fade, hiddenIf, Inline } from './layout';
 import { useCovered } from './overlay';
 import { Text } from './text';
 import { space, useColors } from './theme';
@@ -70,7 +70,7 @@ export function Screen({
           {actions}
         </Inline>
       )}
-      <Column grow>
+      <Column grow style={styles.body}>
         {scroll ? (
           <KeyboardAwareScrollView
             bottomOffset={FLOATING_CLEARANCE}
@@ -82,6 +82,7 @@ export function Screen({
         ) : (
           children
         )}
+        {!!floating && <Fade reach={64} style={styles.foot} />}
         <KeyboardStickyView enabled={!tab} offset={{ opened: bottom }} style={styles.above}>
           {focused && !covered && <ToastSlot />}
           {!!floating && <View style={styles.floating}>{floating}</View>}
@@ -105,6 +106,8 @@ export function Screen({
 
 const styles = StyleSheet.create({
   header: { minHeight: 56, paddingHorizontal: space.xs },
+  body: { overflow: 'hidden' },
+  foot: { left: 0, right: 0, bottom: 0 },
   content: { paddingBottom: 72 },
   above: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
   floating: {

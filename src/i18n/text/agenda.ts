@@ -51,9 +51,9 @@ export const agendaText = catalogue('agenda', {
 
   runningLate: { en: 'Running late', es: 'Voy con retraso', pt: 'Estou atrasado' },
   nobodyWaits: {
-    en: 'Nobody has to move',
-    es: 'No hay que mover a nadie',
-    pt: 'Ninguém precisa mudar de horário',
+    en: 'A gap absorbs it: nobody moves',
+    es: 'Cabe en un hueco: nadie se mueve',
+    pt: 'Cabe em uma folga: ninguém muda',
   },
 
   closeDay: { en: 'Close day', es: 'Cerrar el día', pt: 'Fechar o dia' },

@@ -1,5 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { getBooking } from '../../book/bookings';
+import { readProfile } from '../../book/habits';
 import type { Booking } from '../../domain/model';
 import { dayOf } from '../../domain/time';
 import { agendaText } from '../../i18n/text/agenda';
@@ -10,6 +12,7 @@ import { CheckMark } from '../../ui/marks';
 import { Text } from '../../ui/text';
 import { space, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { useReadAhead } from '../shared/book';
 import { useChanges } from '../shared/changes';
 import { useToday } from '../shared/clock';
 import { dotted, useNaming } from '../shared/naming';
@@ -85,7 +88,14 @@ export const BookingRow = memo(function BookingRow({
   const tone = status === 'booked' ? 'ink' : 'muted';
   const struck = status === 'cancelled';
   const { digits, half } = format.clock(booking.start);
+  const spoken = useSpoken(booking);
+  const readAhead = useReadAhead();
   const toggle = (): void => onToggle(id);
+
+  async function open(): Promise<void> {
+    await Promise.all([readAhead(getBooking, id), client && readAhead(readProfile, client.id)]);
+    openAppointment(id);
+  }
 
   return (
     <View
@@ -97,14 +107,12 @@ export const BookingRow = memo(function BookingRow({
       ]}
     >
       <Touchable
-        role={selecting ? 'checkbox' : 'button'}
-        aria-checked={selected}
-        aria-label={useSpoken(booking)}
+        aria-label={spoken}
         accessibilityActions={[{ name: 'longpress', label: t('select') }]}
         onAccessibilityAction={toggle}
-        onPress={selecting ? toggle : () => openAppointment(id)}
+        onPress={selecting ? toggle : open}
         onLongPress={toggle}
-        style={[ledger.line, styles.main, tickable && !selecting && { paddingRight: 0 }]}
+        style={[ledger.line, styles.main, (tickable || selecting) && { paddingRight: 0 }]}
       >
         <TimeMargin>
           <Text variant="time" tone={tone} struck={struck}>
@@ -142,8 +150,18 @@ export const BookingRow = memo(function BookingRow({
             </Inline>
           )}
         </Column>
-        {selecting && <CheckMark square checked={selected} />}
       </Touchable>
+      {selecting && (
+        <Touchable
+          role="checkbox"
+          aria-checked={selected}
+          aria-label={spoken}
+          style={styles.tick}
+          onPress={toggle}
+        >
+          <CheckMark square checked={selected} />
+        </Touchable>
+      )}
       {tickable && !selecting && <DoneTick booking={booking} />}
     </View>
   );

@@ -8,7 +8,7 @@ import { useText } from '../../i18n/use-text';
 import { ask, openSheet } from '../../ui/ask';
 import { IconButton } from '../../ui/button';
 import { Chip, ChipStrip } from '../../ui/chip';
-import { Column, Inline, Rule } from '../../ui/layout';
+import { Column, Fade, Inline, Rule } from '../../ui/layout';
 import { Dot } from '../../ui/marks';
 import { CheckRow, Row } from '../../ui/row';
 import { Sheet } from '../../ui/sheet';
@@ -75,7 +75,7 @@ export function Toolbar({ day, barberId, onBarber, view, onView }: ToolbarProps)
   return (
     <>
       <Inline gap="none" style={{ paddingRight: space.xs, paddingBottom: space.xs }}>
-        <Column grow>
+        <Column grow style={{ overflow: 'hidden' }}>
           <ChipStrip>
             {isTeam && (
               <Chip
@@ -98,6 +98,7 @@ export function Toolbar({ day, barberId, onBarber, view, onView }: ToolbarProps)
               <Chip key={label} label={label} onPress={onPress} />
             ))}
           </ChipStrip>
+          <Fade reach={10} style={{ top: 0, bottom: 0, right: 0 }} />
         </Column>
         <IconButton
           icon={Ellipsis}

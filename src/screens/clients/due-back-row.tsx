@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { countDueBack } from '../../book/due-back';
 import { dueBackText } from '../../i18n/text/due-back';
 import { useText } from '../../i18n/use-text';
-import { Column } from '../../ui/layout';
 import { Row } from '../../ui/row';
 import { useRead } from '../shared/book';
 import { useToday } from '../shared/clock';
@@ -17,15 +16,12 @@ export function DueBackRow(): ReactNode {
   const count = useRead(countDueBack, query, { enabled: useIsFocused() });
   if (!count) return null;
   return (
-    <Column>
-      {' '}
-      <Row
-        icon={CalendarClock}
-        tone="accent"
-        title={t('dueBack')}
-        value={count > MOST_COUNTED ? `${MOST_COUNTED}+` : String(count)}
-        onPress={() => router.navigate('/due-back')}
-      />
-    </Column>
+    <Row
+      icon={CalendarClock}
+      tone="accent"
+      title={t('dueBack')}
+      value={count > MOST_COUNTED ? `${MOST_COUNTED}+` : String(count)}
+      onPress={() => router.navigate('/due-back')}
+    />
   );
 }

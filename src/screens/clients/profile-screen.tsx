@@ -14,7 +14,7 @@ import { clientText } from '../../i18n/text/clients';
 import { useText } from '../../i18n/use-text';
 import { choose, openSheet } from '../../ui/ask';
 import { Button, IconButton } from '../../ui/button';
-import { Inline, Section } from '../../ui/layout';
+import { Column, Inline, Section } from '../../ui/layout';
 import { Row } from '../../ui/row';
 import { goBack, Screen } from '../../ui/screen';
 import { Empty } from '../../ui/states';
@@ -127,7 +127,7 @@ function ClientProfile({ id }: { id: string }): ReactNode {
     </Inline>
   );
   const head = (
-    <>
+    <Column>
       <ProfileHead client={client} />
       {coming.length > 0 && (
         <Section title={t('coming')}>
@@ -139,7 +139,7 @@ function ClientProfile({ id }: { id: string }): ReactNode {
       <Section title={t('history')}>
         {past.length === 0 && <Row title={t('noHistory')} tone="muted" />}
       </Section>
-    </>
+    </Column>
   );
   return (
     <Screen

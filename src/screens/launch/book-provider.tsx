@@ -1,4 +1,4 @@
-import { QueryClient, QueryClientProvider, type Query } from '@tanstack/react-query';
+import { notifyManager, QueryClient, QueryClientProvider, type Query } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
 import type { Book } from '../../book/book';
 import { QuestionHost } from '../../ui/ask';
@@ -19,6 +19,9 @@ const READS = {
   retry: false,
   throwOnError: true,
 } as const;
+
+// By default an answer waits for a timer, and so usually for a whole frame.
+notifyManager.setScheduler(queueMicrotask);
 
 const unwatched = (query: Query): boolean => query.getObserversCount() === 0;
 

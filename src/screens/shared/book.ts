@@ -1,4 +1,4 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
 import { createContext } from 'react';
 import type { Book } from '../../book/book';
 import type { Operation } from '../../book/tx';
@@ -44,4 +44,18 @@ export function useRead<Input, Output>(
     enabled: options.enabled,
     placeholderData: options.keepPrevious ? keepPreviousData : undefined,
   }).data;
+}
+
+/** Reads what the next screen will ask for, so that it opens already drawn. */
+export function useReadAhead(): <Input>(
+  query: Operation<Input, unknown>,
+  input: NoInfer<Input>,
+) => Promise<void> {
+  const book = useBook();
+  const queries = useQueryClient();
+  return (query, input) =>
+    queries.prefetchQuery({
+      queryKey: ['records', idOf(query), input],
+      queryFn: () => book.read(query, input),
+    });
 }

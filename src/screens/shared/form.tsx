@@ -1,5 +1,5 @@
 import { useForm, useStore } from '@tanstack/react-form';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import type * as v from 'valibot';
 import type { RefusalCode } from '../../domain/refusal';
 import { faultsIn, valid } from '../../domain/schemas';
@@ -63,10 +63,13 @@ export function useEditor<Values extends object, Output>({
     state.submissionAttempts > 0 ? state.errorMap.onChange : undefined,
   ) as Faults<Values> | undefined;
 
-  const set: Editor<Values>['set'] = (changes) => {
-    setLate({});
-    for (const [key, value] of Object.entries(changes)) form.setFieldValue(key, value);
-  };
+  const set: Editor<Values>['set'] = useCallback(
+    (changes) => {
+      setLate({});
+      for (const [key, value] of Object.entries(changes)) form.setFieldValue(key, value);
+    },
+    [form],
+  );
   const error: Editor<Values>['error'] = (key) => {
     const code = faults?.[key] ?? late[key];
     return code && t(code as RefusalCode);

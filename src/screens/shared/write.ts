@@ -60,6 +60,8 @@ export function useWrite(): Write {
       const written = await book.write(command, input).catch(reportFailure);
       if (!written) return null;
       const { value, undo } = written;
+      // Queues behind the screens' new reads, so the next tap never acts on what they showed before.
+      await book.read(async () => undefined);
       if (done !== undefined) {
         const actions = offer ? [offer] : [];
         if (undo)
