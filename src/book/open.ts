@@ -11,6 +11,8 @@ import { createTx, inTransaction } from './tx';
 const PRAGMAS = [
   'foreign_keys = ON',
   'synchronous = FULL',
+  // On iOS a plain sync stops at the drive's cache, so a dying battery could tear a write.
+  'fullfsync = ON',
   // A deleted client's details must not linger in free pages or temporary files.
   'secure_delete = ON',
   'temp_store = MEMORY',
