@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { noteClock } from '../../book/plan';
 import { forgetSentUsage, readUsageQueue } from '../../book/usage';
 import type { UsageBatch } from '../../domain/usage';
@@ -8,8 +8,6 @@ import { useNow } from '../shared/clock';
 import { inTime, silently } from '../shared/patience';
 import { usePorts } from '../shared/ports';
 import { checkStatus } from './billing';
-
-const AFTER_LAUNCH_MS = 1000;
 
 function EntitlementKeeper({ billing }: { billing: Billing }): null {
   const book = useBook();
@@ -52,21 +50,13 @@ function UsageSender({ analytics }: { analytics: Analytics }): null {
   return null;
 }
 
-/** Talks to the vendors in the background, from a moment after the agenda is drawn. */
+/** Talks to the vendors in the background. */
 export function PlanKeeper(): ReactNode {
   const { billing, analytics } = usePorts();
-  const [launched, setLaunched] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setLaunched(true), AFTER_LAUNCH_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
   return (
-    launched && (
-      <>
-        {billing && <EntitlementKeeper billing={billing} />}
-        {analytics && <UsageSender analytics={analytics} />}
-      </>
-    )
+    <>
+      {billing && <EntitlementKeeper billing={billing} />}
+      {analytics && <UsageSender analytics={analytics} />}
+    </>
   );
 }
