@@ -1,22 +1,15 @@
-import { readFileSync } from 'node:fs';
 import { plainBackup } from '../test/backup';
 import { dumpBook } from '../test/dump';
 import { App } from './app';
 import { expect, test } from './fixtures';
+import { chooseFile, openSetting, sharedFile } from './steps';
 
 const dump = (app: App) => dumpBook({ all: app.sql });
 
-async function openBackup(app: App) {
-  await app.tab('Settings');
-  await app.tap(/^Backup/);
-}
+const openBackup = (app: App) => openSetting(app, /^Backup/);
 
-async function chooseFile(app: App, content: string, button = 'Restore backup') {
-  const chooser = app.page.waitForEvent('filechooser');
-  await app.tap(button);
-  const file = { name: 'DOC-0001.bin', mimeType: 'image/png', buffer: Buffer.from(content) };
-  await (await chooser).setFiles(file);
-}
+const chooseBackup = (app: App, content: string, button = 'Restore backup') =>
+  chooseFile(app, button, 'DOC-0001.bin', content);
 
 async function replaceAll(app: App) {
   await app.tap('Replace all data');
@@ -29,10 +22,8 @@ test('check 11: an export restored on a cleared app returns every record', async
   await app.openSample();
   const before = await dump(app);
   await openBackup(app);
-  const download = app.page.waitForEvent('download');
-  await app.tap('Export backup');
-  expect((await download).suggestedFilename()).toBe('agenda-backup-2027-01-14.json');
-  const content = readFileSync(await (await download).path(), 'utf8');
+  const { name, text } = await sharedFile(app, 'Export backup');
+  expect(name).toBe('agenda-backup-2027-01-14.json');
   await app.tap('Back');
   await expect(app.text(/^Last export: Today, 08:0\d$/)).toBeVisible();
 
@@ -41,7 +32,7 @@ test('check 11: an export restored on a cleared app returns every record', async
   await app.restart();
   await app.tap('Skip');
   await openBackup(app);
-  await chooseFile(app, content);
+  await chooseBackup(app, text);
   await expect(
     app.control(`Appointments. Now: 0. After: ${before.appointments.length}.`, 'group'),
   ).toBeVisible({ timeout: 60_000 });
@@ -62,12 +53,12 @@ test('on the free tier a bad file is explained, a good one restored, and the res
   await expect(app.control('Start 7-day free trial')).toBeVisible();
   await app.tap('Back');
 
-  await chooseFile(app, JSON.stringify({ ...plainBackup(), clients: [] }));
+  await chooseBackup(app, JSON.stringify({ ...plainBackup(), clients: [] }));
   await expect(app.text('This file is not a valid backup')).toBeVisible();
   await expect(app.text(/not in the file \(appointments #1, clientId: "c1"\)/)).toBeVisible();
   expect(await dump(app)).toEqual(before);
 
-  await chooseFile(app, JSON.stringify(plainBackup()), 'Choose another file');
+  await chooseBackup(app, JSON.stringify(plainBackup()), 'Choose another file');
   await replaceAll(app);
   await app.tap('Back');
   await app.tab('Agenda');

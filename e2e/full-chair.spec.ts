@@ -1,7 +1,5 @@
 import { expect, test } from './fixtures';
-import { pickTime } from './steps';
-
-const lastOutside = async (app) => (await app.outside()).at(-1);
+import { expectOutside, pickTime } from './steps';
 
 const dueNames = (app) =>
   app
@@ -28,14 +26,12 @@ test('due back: messaging, snoozing and booking each take a regular off the list
   await expect.poll(first).toBe('Emeka Ellis');
 
   await app.tap('Message Emeka Ellis');
-  await expect
-    .poll(() => lastOutside(app))
-    .toMatchObject({
-      url: expect.stringContaining('whatsapp://send?phone=13145550105&'),
-      text: expect.stringMatching(
-        /^Hi Emeka Ellis, it’s Corner Chair Barbers\..*\n\n.* Skin fade \+ Beard with Carlos:\n(\w{3} \d+: \d\d:\d\d\n){3}\nReply/,
-      ),
-    });
+  await expectOutside(app).toMatchObject({
+    url: expect.stringContaining('whatsapp://send?phone=13145550105&'),
+    text: expect.stringMatching(
+      /^Hi Emeka Ellis, it’s Corner Chair Barbers\..*\n\n.* Skin fade \+ Beard with Carlos:\n(\w{3} \d+: \d\d:\d\d\n){3}\nReply/,
+    ),
+  });
   await expect.poll(first).toBe('Pedro Ellis');
 
   await app.tap(/^Pedro Ellis/);
@@ -88,12 +84,10 @@ test('waitlist: someone added on a full day is offered a cancelled time, and boo
   await cancelAtTwo();
 
   await app.tap('Message Pedro Ellis');
-  await expect
-    .poll(() => lastOutside(app))
-    .toMatchObject({
-      url: expect.stringContaining('phone=12035550104&'),
-      text: 'Hi Pedro Ellis, a time has come free at Corner Chair Barbers:\nFri 15: 14:00\nWould you like it?',
-    });
+  await expectOutside(app).toMatchObject({
+    url: expect.stringContaining('phone=12035550104&'),
+    text: 'Hi Pedro Ellis, a time has come free at Corner Chair Barbers:\nFri 15: 14:00\nWould you like it?',
+  });
   await app.tap('Book Pedro Ellis: Tomorrow, 14:00');
   await app.tap('Save');
   await expect(app.control(/^14:00–14:45 · Pedro Ellis · Skin fade · Marco/)).toBeVisible();
@@ -132,11 +126,9 @@ test('day sheet: a barber gets their day or week, with no phones or notes', asyn
   await app.tap('Day sheet');
   await expect(app.text(/^Nia · /)).toBeVisible();
   await app.tap('Send to Nia');
-  await expect
-    .poll(() => lastOutside(app))
-    .toMatchObject({
-      url: expect.stringContaining('whatsapp://send?phone=14155550102&'),
-      text: `Nia · Corner Chair Barbers
+  await expectOutside(app).toMatchObject({
+    url: expect.stringContaining('whatsapp://send?phone=14155550102&'),
+    text: `Nia · Corner Chair Barbers
 
 Thursday 14 January
 10:00–10:45 Nico Pinto · Skin fade
@@ -147,14 +139,14 @@ Thursday 14 January
 16:15–16:45 Rafael Price · Cut
 16:45–17:30 Harry Kowalski · Cut + Beard
 17:30–18:30 Chloe Silva · Skin fade + Beard`,
-    });
+  });
 
   await app.tap('Carlos', 'radio');
   await app.tap('Week', 'radio');
   await expect(app.text(/^Carlos · .*Wednesday 20 January/s)).toBeVisible();
   await app.tap('Send to Carlos');
-  await expect.poll(async () => (await lastOutside(app)).url).toContain('phone=14155550101&');
-  const { text } = await lastOutside(app);
+  await expectOutside(app).toHaveProperty('url', expect.stringContaining('phone=14155550101&'));
+  const { text } = (await app.outside()).at(-1);
   expect(text).toContain('Sunday 17 January\nDay off');
   expect(text).not.toMatch(/\d{3}/);
   const written = await app.sql(`SELECT DISTINCT notes FROM clients WHERE notes <> ''`);

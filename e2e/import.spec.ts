@@ -1,25 +1,14 @@
-import { readFileSync } from 'node:fs';
 import { calendar, event } from '../test/import-files';
 import { expect, test } from './fixtures';
+import { chooseFile, openSetting, sharedFile } from './steps';
 
-async function choose(app, name, content, button: string | RegExp = 'Choose a file') {
-  const chooser = app.page.waitForEvent('filechooser');
-  await app.tap(button);
-  await (
-    await chooser
-  ).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
-}
-
-async function openFromSettings(app, row) {
-  await app.tab('Settings');
-  await app.tap(row);
-}
+const choose = (app, name, content) => chooseFile(app, 'Choose a file', name, content);
 
 const clients = (app) => app.sql('SELECT name, phone, notes FROM clients ORDER BY folded');
 
 test('a sheet saved by Excel is previewed, remapped, imported once and undone', async ({ app }) => {
   await app.openWith((shop) => shop.client('Ana Ruiz'));
-  await openFromSettings(app, 'Import a file');
+  await openSetting(app, 'Import a file');
   await choose(app, 'clients.csv', 'PK\x03\x04');
   await expect(app.page.getByRole('alert')).toContainText('Save the sheet as CSV');
 
@@ -59,7 +48,7 @@ test('a calendar’s bookings and chosen days off reach the agenda', async ({ ap
     await shop.service('Cut', 30, 15),
     await shop.client('Pedro Gil'),
   ]);
-  await openFromSettings(app, 'Import a file');
+  await openSetting(app, 'Import a file');
   const file = calendar(
     event(
       'DTSTART;TZID=Europe/Madrid:20200102T110000',
@@ -135,10 +124,8 @@ test('two records are merged from a profile, and the result is exported', async 
   await expect(app.text('Merged into João Gil')).toBeVisible();
   await app.tap('Back');
 
-  await openFromSettings(app, 'Export to a spreadsheet');
-  const download = app.page.waitForEvent('download');
-  await app.tap('Export 1 client');
-  expect(readFileSync(await (await download).path(), 'utf8')).toBe(
+  await openSetting(app, 'Export to a spreadsheet');
+  expect((await sharedFile(app, 'Export 1 client')).text).toBe(
     '\ufeffName,Phone,Notes,Rating\r\nJoão Gil,\'+447400123456,"No gel\nLow fade",\r\n',
   );
 });

@@ -1,6 +1,7 @@
 import jsQR from 'jsqr';
 import { PNG } from 'pngjs';
 import { expect, test } from './fixtures';
+import { expectOutside, openSetting } from './steps';
 
 const PHONES = { Ana: '+34612345678', Pedro: '+5511987654321', Zoe: '+12025550123' };
 
@@ -18,14 +19,11 @@ const tomorrowFor =
     }
   };
 
-const latest = (app) => expect.poll(async () => (await app.outside()).at(-1));
-
 test('check 6: a reminder opens the chat with the template filled, and is recorded', async ({
   app,
 }) => {
   await app.openWith(tomorrowFor('Pedro'));
-  await app.tab('Settings');
-  await app.tap(/^Reminder templates/);
+  await openSetting(app, /^Reminder templates/);
   await app.tap('New template');
   await app.type('Message', 'Hi {nombre}');
   await expect(app.text(/^\{nombre\} is not a token/)).toBeVisible();
@@ -65,13 +63,13 @@ test('check 7: free times leave out the booked half hour', async ({ app }) => {
   const text = 'Free times at My barbershop\nThu 14: 09:00, 09:30, 10:30, 11:00, 11:30';
   await expect(message).toHaveValue(text);
   await app.tap('Share');
-  await latest(app).toMatchObject({ kind: 'share', text });
+  await expectOutside(app).toMatchObject({ kind: 'share', text });
 
   await message.fill(`${text}\nBe quick!`);
   await app.tap('Colour', 'checkbox');
   await app.tap('Send to a client');
   await app.tap(/^Ana/);
-  await latest(app).toMatchObject({
+  await expectOutside(app).toMatchObject({
     url: expect.stringContaining('phone=34612345678&'),
     text: 'Free times at My barbershop · Colour\nThu 14: 10:30\nBe quick!',
   });
@@ -80,6 +78,17 @@ test('check 7: free times leave out the booked half hour', async ({ app }) => {
   await expect(app.text('Next free day: Fri 15 Jan')).toBeVisible();
   await app.tap('Use that day');
   await expect(message).toHaveValue(/Colour\nFri 15: 09:00, 09:30, 10:00, 10:30\nBe quick!$/);
+});
+
+test('free times name the chosen barber, unless the name is still "Me"', async ({ app }) => {
+  await app.openWith((shop) => shop.barber('Nia'));
+  const message = app.control('Message', 'textbox');
+  await app.tab('Share');
+  await app.tap('Send free times');
+  await app.tap('Nia', 'radio');
+  await expect(message).toHaveValue(/^Free times at My barbershop · Nia\n/);
+  await app.tap('Me', 'radio');
+  await expect(message).toHaveValue(/^Free times at My barbershop\n/);
 });
 
 test('check 8: the nightly alert lists both appointments, and opens their day', async ({ app }) => {
@@ -98,9 +107,8 @@ test('check 8: the nightly alert lists both appointments, and opens their day', 
   await expect(app.control("Remind tomorrow's clients")).toBeInViewport();
 
   await app.panel('Alerts denied', 'radio');
-  await app.tab('Settings');
-  await app.tap('Open system settings');
-  await latest(app).toMatchObject({ kind: 'settings' });
+  await openSetting(app, 'Open system settings');
+  await expectOutside(app).toMatchObject({ kind: 'settings' });
 });
 
 test('the send queue resumes after a restart, and tells of a cancellation in place of its reminder', async ({
@@ -159,10 +167,10 @@ test.describe(() => {
     expect(link).toMatch(/^https:\/\/wa\.me\/34612345678\?text=[^&#]+$/);
     expect(new URL(link).searchParams.get('text')).toBe(request);
     await app.tap('Copy link');
-    await latest(app).toMatchObject({ kind: 'copy', text: link });
+    await expectOutside(app).toMatchObject({ kind: 'copy', text: link });
 
     await app.tap('Print poster');
-    await latest(app).toMatchObject({ kind: 'print' });
+    await expectOutside(app).toMatchObject({ kind: 'print' });
     const poster = await page.context().newPage();
     await poster.setContent((await app.outside()).at(-1).text);
     await expect(poster.locator('h1')).toHaveText(shopName);

@@ -1,7 +1,7 @@
-import { readFileSync } from 'node:fs';
 import { recordPayment } from '../src/book/appointments';
 import { wall } from '../test/system';
 import { expect, test } from './fixtures';
+import { sharedFile } from './steps';
 
 const pounds = (hundredths) =>
   (hundredths / 100).toLocaleString('en-GB', { style: 'currency', currency: 'GBP' });
@@ -45,10 +45,7 @@ test('payday: 40% of 23.00 and 15.00 plus a 2.00 tip is 17.20, even after a rais
   ]);
 });
 
-test('payday: a fortnight of the sample shop is shared as CSV and as text', async ({
-  app,
-  page,
-}) => {
+test('payday: a fortnight of the sample shop is shared as CSV and as text', async ({ app }) => {
   await app.openSample();
   const expected = await app.sql(
     `SELECT name, count(*) AS count, sum(totalPrice) AS revenue, sum(tip) AS tips,
@@ -71,11 +68,9 @@ test('payday: a fortnight of the sample shop is shared as CSV and as text', asyn
       `Amount due${pounds(commission + tips)}`,
     );
 
-  const [download] = await Promise.all([page.waitForEvent('download'), app.tap('Share as CSV')]);
-  expect(download.suggestedFilename()).toBe('payday-2026-12-21-2027-01-03.csv');
-  const [header, ...rows] = readFileSync(await download.path(), 'utf8')
-    .trim()
-    .split('\r\n');
+  const { name, text } = await sharedFile(app, 'Share as CSV');
+  expect(name).toBe('payday-2026-12-21-2027-01-03.csv');
+  const [header, ...rows] = text.trim().split('\r\n');
   expect(header).toBe('Barber,From,Until,Appointments,Revenue,Commission,Tips,Amount due');
   expect(
     rows.map((row) => row.split(',').map((cell, column) => (column < 3 ? cell : Number(cell)))),

@@ -1,4 +1,5 @@
 import { expect, test } from './fixtures';
+import { openSetting } from './steps';
 
 const LIMIT = 'Free plan holds 50 clients. Upgrade for unlimited.';
 const TRIAL = 'Start 7-day free trial';
@@ -23,10 +24,7 @@ async function setVendors(app, condition) {
   await app.tap('Dev panel');
 }
 
-async function openPlan(app) {
-  await app.tab('Settings');
-  await app.tap(/^Plan/);
-}
+const openPlan = (app) => openSetting(app, /^Plan/);
 
 test('check 3: the 51st client is refused with the upgrade message', async ({ app }) => {
   await app.openWith(fiftyClients);

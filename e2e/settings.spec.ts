@@ -1,10 +1,10 @@
+import { editBarber } from '../src/book/barbers';
 import { expect, test } from './fixtures';
-import { pickTime } from './steps';
+import { openSetting, pickTime } from './steps';
 
 test('fault: a break picked as 11 am to 3 pm is 11:00 to 15:00', async ({ app }) => {
   await app.openWith((shop) => shop.settings({ hour12: true }));
-  await app.tab('Settings');
-  await app.tap('Working hours');
+  await openSetting(app, 'Working hours');
   await app.tap(/^Thursday/);
   await app.tap('Add a break');
   for (const [chip, hour] of [
@@ -34,8 +34,7 @@ test('hours with a break after closing are refused, and time off leaves the agen
   await expect(app.control(/· Free ·/)).toHaveCount(2);
   await expect(app.control('12:00 · Free · 3 h')).toBeVisible();
 
-  await app.tab('Settings');
-  await app.tap('Working hours');
+  await openSetting(app, 'Working hours');
   await app.tap(/^Monday/);
   await pickTime(app, 'Closes', '14:00');
   await app.tap('Save');
@@ -46,8 +45,7 @@ test('common services are added with a tap, in the chosen language and currency'
   app,
 }) => {
   await app.open();
-  await app.tab('Settings');
-  await app.tap('Language and region');
+  await openSetting(app, 'Language and region');
   await app.tap(/^Currency/);
   await app.type('Search', 'brazil');
   await app.tap(/^BRL/, 'radio');
@@ -56,4 +54,12 @@ test('common services are added with a tap, in the chosen language and currency'
   await app.tap(/^Serviços/);
   await app.tap('Barba');
   await expect(app.control(/^Barba 20 min R\$\s0,00/)).toBeVisible();
+});
+
+test('a solo barber who gives up their own hours sees the shop’s', async ({ app }) => {
+  await app.openWith((shop) => shop.run(editBarber, { id: shop.me, week: Array(7).fill(null) }));
+  await openSetting(app, 'Working hours');
+  await expect(app.control('Monday Closed')).toBeVisible();
+  await app.tap(/^Has their own hours/, 'switch');
+  await expect(app.control('Monday 09:00–19:00')).toBeVisible();
 });

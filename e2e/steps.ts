@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+import { readFileSync } from 'node:fs';
 import type { App } from './app';
 
 /** Sets the time chip with that label, on a 24-hour clock. */
@@ -6,6 +8,26 @@ export async function pickTime(app: App, label: string, time: string) {
   await app.tap(time.slice(0, 2), 'radio');
   await app.tap(time.slice(2), 'radio');
 }
+
+export async function openSetting(app: App, row: string | RegExp) {
+  await app.tab('Settings');
+  await app.tap(row);
+}
+
+/** Answers the picker that the button opens. The type is wrong, as a chat's can be. */
+export async function chooseFile(app: App, button, name: string, content: string | Buffer) {
+  const [chooser] = await Promise.all([app.page.waitForEvent('filechooser'), app.tap(button)]);
+  await chooser.setFiles({ name, mimeType: 'image/png', buffer: Buffer.from(content) });
+}
+
+/** The file that the button shares. */
+export async function sharedFile(app: App, button: string) {
+  const [download] = await Promise.all([app.page.waitForEvent('download'), app.tap(button)]);
+  return { name: download.suggestedFilename(), text: readFileSync(await download.path(), 'utf8') };
+}
+
+/** Starts an assertion on the latest thing to leave the app. */
+export const expectOutside = (app: App) => expect.poll(async () => (await app.outside()).at(-1));
 
 /** The agenda's rows, as they are read out. */
 export const agendaRows = (app: App) =>

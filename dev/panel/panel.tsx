@@ -2,6 +2,7 @@ import { reloadAppAsync } from 'expo';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { Button } from '../../src/ui/button';
+import { Hint } from '../../src/ui/hint';
 import { Section } from '../../src/ui/layout';
 import { Text } from '../../src/ui/text';
 import { inBrowser } from '../ports';
@@ -23,9 +24,9 @@ export function Panel(): ReactNode {
     >
       <Section inset>
         <Text variant="heading">Dev tools</Text>
-        <Text variant="caption" tone="muted">
+        <Hint>
           None of this is in the release. The first two buttons replace every record in the book.
-        </Text>
+        </Hint>
         <Button label="Load a sample shop" onPress={() => loadSampleShop().then(restart)} />
         <Button label="Clear the app" onPress={() => clearApp().then(restart)} />
       </Section>

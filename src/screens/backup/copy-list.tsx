@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { keepDailyCopy, KEPT_DAYS, listCopies, type Copy } from '../../book/backup/copies';
 import { backupText } from '../../i18n/text/backup';
 import { useText } from '../../i18n/use-text';
+import { Hint } from '../../ui/hint';
 import { Column, Section } from '../../ui/layout';
 import { Row } from '../../ui/row';
 import { Notice } from '../../ui/states';
-import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
 import { useMoment } from '../shared/backup';
 import { useBook } from '../shared/book';
@@ -39,9 +39,7 @@ export function CopyList({ onChoose }: { onChoose: (copy: Copy) => unknown }): R
         {todays.isError ? (
           <Notice warning text={t('copyFailed')} />
         ) : (
-          <Text variant="caption" tone="muted">
-            {copies.length > 0 ? t('copiesHint', { days: KEPT_DAYS }) : t('noCopies')}
-          </Text>
+          <Hint>{copies.length > 0 ? t('copiesHint', { days: KEPT_DAYS }) : t('noCopies')}</Hint>
         )}
       </Column>
       {copies.map((copy) => (

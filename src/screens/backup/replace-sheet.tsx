@@ -6,6 +6,7 @@ import { wallAt } from '../../domain/zone';
 import { backupText } from '../../i18n/text/backup';
 import { useText } from '../../i18n/use-text';
 import { Button } from '../../ui/button';
+import { Hint } from '../../ui/hint';
 import { Column, Inline, Rule } from '../../ui/layout';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
@@ -64,9 +65,7 @@ export function ReplaceSheet({ madeAt, now, after, answer }: ReplaceSheetProps):
             <Rule />
           </Column>
         ))}
-        <Text variant="caption" tone="muted">
-          {t('safetyCopy')}
-        </Text>
+        <Hint>{t('safetyCopy')}</Hint>
       </Column>
     </Sheet>
   );

@@ -8,10 +8,10 @@ import { daySheetText } from '../../i18n/text/day-sheet';
 import { useText } from '../../i18n/use-text';
 import { Button } from '../../ui/button';
 import { Choice } from '../../ui/chip';
+import { Hint } from '../../ui/hint';
 import { Column, Inline } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { Notice } from '../../ui/states';
-import { Text } from '../../ui/text';
 import { BarberChips } from '../shared/barber-choice';
 import { useRead } from '../shared/book';
 import { Bubble } from '../shared/bubble';
@@ -83,9 +83,7 @@ export function DaySheetScreen(): ReactNode {
           </Inline>
         </Column>
         {!!text && <Bubble>{text}</Bubble>}
-        <Text variant="caption" tone="muted">
-          {t('private')}
-        </Text>
+        <Hint>{t('private')}</Hint>
         {phone === null && (
           <Notice text={t('noPhone', { name })}>
             <Button label={t('addPhone')} onPress={() => router.navigate('/settings/barbers')} />

@@ -1,4 +1,3 @@
-import { LegendList } from '@legendapp/list/react-native';
 import { useIsFocused } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
@@ -9,12 +8,14 @@ import { dueBackText } from '../../i18n/text/due-back';
 import { useText } from '../../i18n/use-text';
 import { openSheet } from '../../ui/ask';
 import { IconButton } from '../../ui/button';
+import { Hint } from '../../ui/hint';
 import { Column, Inline } from '../../ui/layout';
-import { FLOATING_CLEARANCE, Screen } from '../../ui/screen';
+import { List } from '../../ui/list';
+import { Screen } from '../../ui/screen';
+import { SplitRow } from '../../ui/split-row';
 import { Empty } from '../../ui/states';
 import { Text } from '../../ui/text';
-import { space, useColors } from '../../ui/theme';
-import { Touchable } from '../../ui/touchable';
+import { space } from '../../ui/theme';
 import { useBook, useRead } from '../shared/book';
 import { useToday } from '../shared/clock';
 import { dotted } from '../shared/naming';
@@ -38,31 +39,25 @@ function DueRow({ due }: { due: DueClient }): ReactNode {
   async function invite(): Promise<void> {
     const invitation = await book.read(readInvitation, client.id).catch(reportFailure);
     if (invitation)
-      await reachOut(
-        client,
-        invitationText(client.name, invitation),
-        t('messaged', { name: client.name }),
-      );
+      await reachOut(client, invitationText(client.name, invitation), t('messaged', client));
   }
 
+  const message = (
+    <IconButton
+      kind="secondary"
+      icon={MessageCircle}
+      label={t('messageName', client)}
+      onPress={invite}
+    />
+  );
   return (
-    <Inline style={[styles.row, { borderBottomColor: useColors().rule }]}>
-      <Touchable style={styles.who} onPress={() => openSheet(DueSheet, { due, onInvite: invite })}>
-        <Inline>
-          <Text variant="strong">{client.name}</Text>
-          <RatingTag rating={client.rating} />
-        </Inline>
-        <Text variant="caption" tone="muted">
-          {dotted(t('overdue', { span: roughly(daysLate) }), format.money(spent))}
-        </Text>
-      </Touchable>
-      <IconButton
-        kind="secondary"
-        icon={MessageCircle}
-        label={t('messageName', { name: client.name })}
-        onPress={invite}
-      />
-    </Inline>
+    <SplitRow onPress={() => openSheet(DueSheet, { due, onInvite: invite })} buttons={message}>
+      <Inline>
+        <Text variant="strong">{client.name}</Text>
+        <RatingTag rating={client.rating} />
+      </Inline>
+      <Hint>{dotted(t('overdue', { span: roughly(daysLate) }), format.money(spent))}</Hint>
+    </SplitRow>
   );
 }
 
@@ -77,7 +72,7 @@ export function DueBackScreen(): ReactNode {
         <Empty icon={CalendarClock} title={t('nobodyDue')} detail={t('nobodyDueHint')} />
       )}
       {!!list?.length && (
-        <LegendList
+        <List
           data={list}
           extraData={firstDrifted}
           keyExtractor={({ client }) => client.id}
@@ -91,18 +86,11 @@ export function DueBackScreen(): ReactNode {
               <DueRow due={item} />
             </>
           )}
-          recycleItems
-          estimatedItemSize={64}
-          maintainVisibleContentPosition={false}
           ListHeaderComponent={
             <Column inset style={{ paddingBottom: space.sm }}>
-              <Text variant="caption" tone="muted">
-                {t('whoIsDue')}
-              </Text>
+              <Hint>{t('whoIsDue')}</Hint>
             </Column>
           }
-          style={{ flex: 1 }}
-          contentContainerStyle={{ paddingBottom: FLOATING_CLEARANCE }}
         />
       )}
     </Screen>
@@ -110,7 +98,5 @@ export function DueBackScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { marginHorizontal: space.lg, borderBottomWidth: StyleSheet.hairlineWidth },
-  who: { flex: 1, minHeight: 64, justifyContent: 'center', paddingVertical: space.sm },
   heading: { paddingHorizontal: space.lg, paddingTop: space.xl },
 });

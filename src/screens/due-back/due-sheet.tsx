@@ -6,9 +6,9 @@ import { useText } from '../../i18n/use-text';
 import { Button } from '../../ui/button';
 import { Chip, ChipWrap } from '../../ui/chip';
 import { Labelled } from '../../ui/field';
+import { Hint } from '../../ui/hint';
 import { Column, Inline } from '../../ui/layout';
 import { Sheet } from '../../ui/sheet';
-import { Text } from '../../ui/text';
 import type { Action } from '../../ui/touchable';
 import { useRead } from '../shared/book';
 import { Bubble } from '../shared/bubble';
@@ -61,9 +61,7 @@ export function DueSheet({ due, onInvite, onClose }: DueSheetProps): ReactNode {
   return (
     <Sheet title={name} onClose={onClose} footer={footer}>
       <Column inset gap="md">
-        <Text variant="caption" tone="muted">
-          {t('habit', { span: roughly(due.rhythmDays), date: naming.date(due.lastDay) })}
-        </Text>
+        <Hint>{t('habit', { span: roughly(due.rhythmDays), date: naming.date(due.lastDay) })}</Hint>
         <Bubble>{invitationText(name, invitation)}</Bubble>
         {invitation.slots.length > 0 && (
           <Labelled label={t('orBook')}>

@@ -4,6 +4,7 @@ import { messageText } from '../../i18n/text/messages';
 import { useText } from '../../i18n/use-text';
 import { useNaming } from '../shared/naming';
 import { useOffersText } from '../shared/offers';
+import { usePublicName } from '../shared/public-name';
 import { useShop } from '../shared/shop';
 
 /** A number of days as people say it: "9 days", "3 weeks", "4 months". */
@@ -21,19 +22,17 @@ export function useInvitationText(): (name: string, invitation: Invitation) => s
   const visit = useText(messageText)('visit');
   const offersText = useOffersText();
   const naming = useNaming();
-  const { settings, isTeam, barberById } = useShop();
+  const publicName = usePublicName();
+  const { settings } = useShop();
 
   return (name, { lines, barberId, slots }) => {
     const greeting = t('invitation', { name, shop: settings.shopName });
     if (slots.length === 0) return `${greeting} ${t('nameADay')}`;
     const service = lines.length > 0 ? naming.services(lines) : visit;
-    const barber = isTeam && barberById(barberId ?? '')?.name;
+    const barber = publicName(barberId);
     return [
       `${greeting}\n`,
-      // "Me" is no name to give a client.
-      barber && barber !== t('defaultBarberName')
-        ? t('freeWith', { service, barber })
-        : t('freeFor', { service }),
+      barber ? t('freeWith', { service, barber }) : t('freeFor', { service }),
       offersText(slots),
       `\n${t('pickOne')}`,
     ].join('\n');

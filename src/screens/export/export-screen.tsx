@@ -3,44 +3,41 @@ import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
 import { countBookings } from '../../book/export';
 import { countLimited } from '../../book/limits';
+import { periodAround, shifted } from '../../domain/periods';
 import { LAST_DAY } from '../../domain/schemas';
-import { dayFrom, isoDay, partsOf, startOfMonth, type Day, type DayRange } from '../../domain/time';
+import { isoDay, type Day, type DayRange } from '../../domain/time';
 import { exportText } from '../../i18n/text/export';
 import { settingsText } from '../../i18n/text/settings';
 import { useText } from '../../i18n/use-text';
 import { Button } from '../../ui/button';
-import { Choice } from '../../ui/chip';
-import { Labelled } from '../../ui/field';
-import { Inline, Section } from '../../ui/layout';
+import { ChoiceSection } from '../../ui/choice-section';
+import { Hint } from '../../ui/hint';
+import { Section } from '../../ui/layout';
 import { CheckRow } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { Progress } from '../../ui/states';
-import { Text } from '../../ui/text';
 import { useBook, useRead } from '../shared/book';
 import { useToday } from '../shared/clock';
-import { DateChip } from '../shared/date-picker';
 import { usePace } from '../shared/pace';
+import { RangeChips } from '../shared/range-chips';
 import { useFormat } from '../shared/shop';
 import { useShareSpreadsheet } from '../shared/spreadsheet';
 import { writeAppointments, writeClients } from './sheets';
 
-const PERIODS = [
-  'thisMonth',
-  'lastMonth',
-  'thisYear',
-  'lastYear',
-  'everything',
-  'otherDates',
-] as const;
-type Period = (typeof PERIODS)[number];
+const PRESETS = {
+  thisMonth: ['month', 0],
+  lastMonth: ['month', -1],
+  thisYear: ['year', 0],
+  lastYear: ['year', -1],
+} as const;
+type Preset = keyof typeof PRESETS;
 
-function daysOf(period: Exclude<Period, 'otherDates'>, today: Day): DayRange {
-  if (period === 'everything') return { from: 0, to: LAST_DAY };
-  const back = period.startsWith('last') ? 1 : 0;
-  const year = partsOf(today).year - back;
-  return period.endsWith('Year')
-    ? { from: dayFrom(year, 1, 1), to: dayFrom(year, 12, 31) }
-    : { from: startOfMonth(today, -back), to: startOfMonth(today, 1 - back) - 1 };
+const PERIODS = [...(Object.keys(PRESETS) as Preset[]), 'everything', 'otherDates'] as const;
+
+function daysOf(preset: Preset | 'everything', today: Day): DayRange {
+  if (preset === 'everything') return { from: 0, to: LAST_DAY };
+  const [unit, periodsOn] = PRESETS[preset];
+  return shifted(periodAround(today, unit, 0), periodsOn);
 }
 
 export function ExportScreen(): ReactNode {
@@ -52,7 +49,7 @@ export function ExportScreen(): ReactNode {
   const share = useShareSpreadsheet();
   const [fraction, runPaced] = usePace();
   const [subject, setSubject] = useState<'clients' | 'appointments'>('clients');
-  const [period, setPeriod] = useState<Period>('thisMonth');
+  const [period, setPeriod] = useState<(typeof PERIODS)[number]>('thisMonth');
   const [picked, setPicked] = useState(() => daysOf('thisMonth', today));
   const days = period === 'otherDates' ? picked : daysOf(period, today);
   const counts = {
@@ -97,37 +94,17 @@ export function ExportScreen(): ReactNode {
         />
       ))}
       {subject === 'appointments' && (
-        <Section title={t('period')} inset>
-          <Choice
-            label={t('period')}
-            options={PERIODS.map((value) => ({ value, label: t(value) }))}
-            value={period}
-            onChange={setPeriod}
-          />
-          {period === 'otherDates' && (
-            <Inline gap="md" wrap>
-              <Labelled label={t('from')}>
-                <DateChip
-                  label={t('from')}
-                  value={days.from}
-                  onChange={(from) => setPicked({ from, to: Math.max(from, days.to) })}
-                />
-              </Labelled>
-              <Labelled label={t('until')}>
-                <DateChip
-                  label={t('until')}
-                  value={days.to}
-                  onChange={(to) => setPicked({ from: Math.min(days.from, to), to })}
-                />
-              </Labelled>
-            </Inline>
-          )}
-        </Section>
+        <ChoiceSection
+          label={t('period')}
+          options={PERIODS.map((value) => ({ value, label: t(value) }))}
+          value={period}
+          onChange={setPeriod}
+        >
+          {period === 'otherDates' && <RangeChips value={picked} onChange={setPicked} />}
+        </ChoiceSection>
       )}
       <Section inset>
-        <Text variant="caption" tone="muted">
-          {t('hint')}
-        </Text>
+        <Hint>{t('hint')}</Hint>
       </Section>
     </Screen>
   );

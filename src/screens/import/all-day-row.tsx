@@ -1,4 +1,3 @@
-import { LegendList } from '@legendapp/list/react-native';
 import Coffee from 'lucide-react-native/icons/coffee';
 import { useMemo, useState, type ReactNode } from 'react';
 import {
@@ -7,10 +6,12 @@ import {
   type CalendarEvent,
   type Occurrence,
 } from '../../domain/import/calendar';
+import { toggled } from '../../domain/toggled';
 import { importText } from '../../i18n/text/import';
 import { useText } from '../../i18n/use-text';
 import { ask } from '../../ui/ask';
 import { Button } from '../../ui/button';
+import { List } from '../../ui/list';
 import { CheckRow, Row } from '../../ui/row';
 import { Sheet } from '../../ui/sheet';
 import { useWhen } from './use-when';
@@ -51,12 +52,10 @@ function AllDaySheet({ groups, initial, onAnswer }: AllDaySheetProps): ReactNode
         checked={titles.length === groups.length}
         onChange={(checked) => setTitles(checked ? groups.map(({ title }) => title) : [])}
       />
-      <LegendList
+      <List
         data={groups}
         extraData={titles}
         keyExtractor={({ id }) => id}
-        recycleItems
-        style={{ flex: 1 }}
         renderItem={({ item }) => (
           <CheckRow
             title={item.title || t('unnamed')}
@@ -64,11 +63,7 @@ function AllDaySheet({ groups, initial, onAnswer }: AllDaySheetProps): ReactNode
               item.more > 0 ? t('andMore', { first: when(item), number: item.more }) : when(item)
             }
             checked={titles.includes(item.title)}
-            onChange={(checked) =>
-              setTitles(
-                checked ? [...titles, item.title] : titles.filter((own) => own !== item.title),
-              )
-            }
+            onChange={() => setTitles(toggled(titles, item.title))}
           />
         )}
       />

@@ -1,10 +1,8 @@
 import { useMemo, type ReactNode } from 'react';
 import { importClients, knownClients } from '../../book/import/clients';
 import { outcomesOf, type Source } from '../../domain/import/outcomes';
-import { candidateOf, type Candidate, type Person } from '../../domain/import/people';
+import type { Candidate } from '../../domain/import/people';
 import { excerpt } from '../../domain/import/tidy';
-import { needsCountry } from '../../domain/phones';
-import { mapPaced } from '../../domain/progress';
 import { importText } from '../../i18n/text/import';
 import { importFaultText } from '../../i18n/text/import-faults';
 import { useText } from '../../i18n/use-text';
@@ -12,23 +10,7 @@ import { Screen } from '../../ui/screen';
 import { useBook, useRead } from '../shared/book';
 import { useCountry } from '../shared/country';
 import { dotted } from '../shared/naming';
-import type { RunPaced } from '../shared/pace';
-import { useShop } from '../shared/shop';
 import { Preview, type Described } from './preview';
-
-/** Reads people's numbers, asking for the country if it matters. Null if the owner backs out. */
-export function useCandidates(
-  runPaced: RunPaced,
-): (people: readonly Person[]) => Promise<Candidate[] | null> {
-  const { confirm } = useCountry();
-  const { settings } = useShop();
-  return async (people) => {
-    const isLocal = people.some(({ phones }) => phones.some(({ number }) => needsCountry(number)));
-    const country = isLocal ? await confirm() : settings.country;
-    if (country === null) return null;
-    return runPaced((pace) => mapPaced(people, pace, (person) => candidateOf(person, country)));
-  };
-}
 
 interface ClientPreviewProps {
   title: string;

@@ -1,4 +1,4 @@
-import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
+import type { LegendListRef } from '@legendapp/list/react-native';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { reachable } from '../../domain/import/people';
 import { searchWords } from '../../domain/search';
@@ -9,6 +9,7 @@ import { useText } from '../../i18n/use-text';
 import type { Contact } from '../../ports/contacts';
 import { SearchField } from '../../ui/field';
 import { Column } from '../../ui/layout';
+import { List } from '../../ui/list';
 import { CheckRow, Row } from '../../ui/row';
 import { useFormat } from '../shared/shop';
 
@@ -73,7 +74,7 @@ export function ContactPicker({ entries, selected, onChange }: ContactPickerProp
           onChange={(checked) => select(shown, checked)}
         />
       )}
-      <LegendList
+      <List
         ref={list}
         data={shown}
         extraData={selected}
@@ -86,12 +87,6 @@ export function ContactPicker({ entries, selected, onChange }: ContactPickerProp
             onChange={(checked) => select([item], checked)}
           />
         )}
-        recycleItems
-        estimatedItemSize={59}
-        drawDistance={120}
-        maintainVisibleContentPosition={false}
-        keyboardShouldPersistTaps="handled"
-        style={{ flex: 1 }}
       />
     </>
   );

@@ -11,17 +11,28 @@ import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { Empty, Notice, Progress } from '../../ui/states';
 import { space } from '../../ui/theme';
+import { useHandOver } from '../shared/messaging';
 import { usePace } from '../shared/pace';
 import { usePorts } from '../shared/ports';
 import { useFormat } from '../shared/shop';
-import { ClientPreview, useCandidates } from './client-preview';
+import { ClientPreview } from './client-preview';
 import { ContactPicker } from './contact-picker';
 import { useAddressBook } from './use-address-book';
+import { useCandidates } from './use-candidates';
+
+const WHEN_EMPTY = {
+  granted: { title: 'noContacts', detail: undefined, next: 'tryAgain' },
+  limited: { title: 'noneShared', detail: 'limited', next: 'shareMore' },
+  denied: { title: 'noAccess', detail: 'accessHint', next: 'allowAccess' },
+  blocked: { title: 'noAccess', detail: 'accessHint', next: 'openSettings' },
+  failed: { title: 'contactsNotRead', detail: undefined, next: 'tryAgain' },
+} as const;
 
 export function ContactsScreen(): ReactNode {
   const t = useText(importText);
   const title = useText(clientText)('importContacts');
   const format = useFormat();
+  const handOver = useHandOver();
   const { contacts, links } = usePorts();
   const [fraction, runPaced] = usePace();
   const { access, entries, reload } = useAddressBook(runPaced);
@@ -31,8 +42,8 @@ export function ContactsScreen(): ReactNode {
 
   const chosen = { count: selected.size, number: format.number(selected.size) };
   const progress = fraction !== null && <Progress label={t('reading')} fraction={fraction} />;
-  const openSettings = (): Promise<void> => links.openSystemSettings();
-  const shareMore = (): Promise<void> => contacts.shareMore().then(reload, openSettings);
+  const openSettings = (): Promise<unknown> => handOver(links.openSystemSettings());
+  const shareMore = (): Promise<unknown> => contacts.shareMore().then(reload, openSettings);
 
   async function review(): Promise<void> {
     const people = entries
@@ -55,45 +66,13 @@ export function ContactsScreen(): ReactNode {
   }
 
   if (entries.length === 0) {
-    const state =
-      access !== 'asking' &&
-      {
-        granted: {
-          title: t('noContacts'),
-          detail: undefined,
-          label: t('tryAgain'),
-          onPress: reload,
-        },
-        limited: {
-          title: t('noneShared'),
-          detail: t('limited'),
-          label: t('shareMore'),
-          onPress: shareMore,
-        },
-        denied: {
-          title: t('noAccess'),
-          detail: t('accessHint'),
-          label: t('allowAccess'),
-          onPress: reload,
-        },
-        blocked: {
-          title: t('noAccess'),
-          detail: t('accessHint'),
-          label: t('openSettings'),
-          onPress: openSettings,
-        },
-        failed: {
-          title: t('contactsNotRead'),
-          detail: undefined,
-          label: t('tryAgain'),
-          onPress: reload,
-        },
-      }[access];
+    const state = access === 'asking' ? undefined : WHEN_EMPTY[access];
+    const actions = { tryAgain: reload, allowAccess: reload, shareMore, openSettings };
     return (
       <Screen title={title} footer={progress}>
         {state && (
-          <Empty icon={BookUser} title={state.title} detail={state.detail}>
-            <Button kind="primary" label={state.label} onPress={state.onPress} />
+          <Empty icon={BookUser} title={t(state.title)} detail={state.detail && t(state.detail)}>
+            <Button kind="primary" label={t(state.next)} onPress={actions[state.next]} />
             <Button
               kind="quiet"
               label={t('importFile')}

@@ -18,19 +18,20 @@ import { explainFault, importFaultText } from '../../i18n/text/import-faults';
 import { useText } from '../../i18n/use-text';
 import { ask } from '../../ui/ask';
 import { Button } from '../../ui/button';
+import { Hint } from '../../ui/hint';
 import { Section } from '../../ui/layout';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { Notice, Progress } from '../../ui/states';
-import { Text } from '../../ui/text';
 import { useBook } from '../shared/book';
 import { useToday } from '../shared/clock';
 import { usePace } from '../shared/pace';
 import { usePorts } from '../shared/ports';
 import { useFormat } from '../shared/shop';
 import { CalendarPreview, type Calendar } from './calendar-preview';
-import { ClientPreview, useCandidates } from './client-preview';
+import { ClientPreview } from './client-preview';
 import { ColumnsSheet } from './columns-sheet';
+import { useCandidates } from './use-candidates';
 
 type Opened = { name: string } & ({ candidates: Candidate[]; table?: Table } | Calendar);
 
@@ -104,9 +105,7 @@ export function FileScreen(): ReactNode {
         <Row icon={BookUser} title={t('vcard')} detail={t('vcardHint')} />
         <Row icon={CalendarDays} title={t('calendar')} detail={t('calendarHint')} />
         <Section inset>
-          <Text variant="caption" tone="muted">
-            {t('fileHint')}
-          </Text>
+          <Hint>{t('fileHint')}</Hint>
         </Section>
       </Screen>
     );

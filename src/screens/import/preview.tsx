@@ -1,4 +1,3 @@
-import { LegendList } from '@legendapp/list/react-native';
 import { useIsFocused } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useMemo, useState, type ReactNode } from 'react';
@@ -11,8 +10,9 @@ import { useText } from '../../i18n/use-text';
 import { Button } from '../../ui/button';
 import { Icon } from '../../ui/icon';
 import { Column } from '../../ui/layout';
+import { List } from '../../ui/list';
 import { Row } from '../../ui/row';
-import { FLOATING_CLEARANCE, Screen } from '../../ui/screen';
+import { Screen } from '../../ui/screen';
 import { Progress } from '../../ui/states';
 import { showToast } from '../../ui/toast';
 import { useTrack } from '../shared/analytics';
@@ -130,16 +130,13 @@ export function Preview<Item extends { remark?: string }>({
     <Screen title={title} scroll={false} footer={footer}>
       {/* In a browser a covered list measures its rows as empty, and tries to draw them all. */}
       {focused && (
-        <LegendList
+        <List
           data={shown}
           extraData={shown}
           // Swapping thousands of rows under one list stalls it.
           key={tab}
           keyExtractor={(_, index) => String(index)}
           renderItem={row}
-          recycleItems
-          estimatedItemSize={59}
-          maintainVisibleContentPosition={false}
           ListHeaderComponent={
             <Column>
               {children}
@@ -147,8 +144,6 @@ export function Preview<Item extends { remark?: string }>({
               <TallyTabs counts={counts} value={tab} onChange={setChosen} />
             </Column>
           }
-          style={{ flex: 1 }}
-          contentContainerStyle={{ paddingBottom: FLOATING_CLEARANCE }}
         />
       )}
     </Screen>

@@ -1,12 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { OUTCOMES, type Outcome, type Tally } from '../../domain/import/outcomes';
 import { importText } from '../../i18n/text/import';
 import { useText } from '../../i18n/use-text';
-import { Inline } from '../../ui/layout';
+import { Segment, Segments } from '../../ui/segments';
 import { Text } from '../../ui/text';
-import { space, useColors } from '../../ui/theme';
-import { Touchable } from '../../ui/touchable';
 import { useFormat } from '../shared/shop';
 
 interface TallyTabsProps {
@@ -18,21 +15,20 @@ interface TallyTabsProps {
 export function TallyTabs({ counts, value, onChange }: TallyTabsProps): ReactNode {
   const t = useText(importText);
   const format = useFormat();
-  const colors = useColors();
   return (
-    <Inline gap="none" role="tablist" style={[styles.tabs, { borderBottomColor: colors.rule }]}>
+    <Segments role="tablist">
       {OUTCOMES.filter((outcome) => outcome === 'new' || counts[outcome] > 0).map((outcome) => {
         const selected = outcome === value;
         const count = format.number(counts[outcome]);
         const tone = outcome === 'unusable' ? 'accent' : selected ? 'ink' : 'muted';
         return (
-          <Touchable
+          <Segment
             key={outcome}
             role="tab"
             aria-label={`${t(outcome)}: ${count}`}
             aria-selected={selected}
             onPress={() => onChange(outcome)}
-            style={[styles.tab, selected && { borderBottomColor: colors.ink }]}
+            chosen={selected}
           >
             <Text variant="heading" tone={tone}>
               {count}
@@ -40,25 +36,9 @@ export function TallyTabs({ counts, value, onChange }: TallyTabsProps): ReactNod
             <Text variant="small" tone={tone} center>
               {t(outcome)}
             </Text>
-          </Touchable>
+          </Segment>
         );
       })}
-    </Inline>
+    </Segments>
   );
 }
-
-const styles = StyleSheet.create({
-  tabs: {
-    alignItems: 'stretch',
-    marginHorizontal: space.lg,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-  },
-  tab: {
-    flex: 1,
-    alignItems: 'center',
-    paddingTop: space.md,
-    paddingBottom: space.sm,
-    borderBottomWidth: 2,
-    borderBottomColor: 'transparent',
-  },
-});

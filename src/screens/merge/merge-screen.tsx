@@ -1,4 +1,3 @@
-import { LegendList } from '@legendapp/list/react-native';
 import { useLocalSearchParams } from 'expo-router';
 import Merge from 'lucide-react-native/icons/merge';
 import type { ReactNode } from 'react';
@@ -11,15 +10,16 @@ import { useText } from '../../i18n/use-text';
 import { ask } from '../../ui/ask';
 import { Button } from '../../ui/button';
 import { Section } from '../../ui/layout';
+import { List } from '../../ui/list';
 import { Tag } from '../../ui/marks';
 import { Row } from '../../ui/row';
-import { FLOATING_CLEARANCE, goBack, Screen } from '../../ui/screen';
+import { goBack, Screen } from '../../ui/screen';
 import { Empty } from '../../ui/states';
 import { showToast } from '../../ui/toast';
 import { useBook, useRead } from '../shared/book';
 import { ClientSheet } from '../shared/client-search';
 import { useCountry } from '../shared/country';
-import { useWrite } from '../shared/write';
+import { useReportFailure, useWrite } from '../shared/write';
 import { MergeSheet } from './merge-sheet';
 
 /** With an `id`, it merges into that client and returns to their profile. */
@@ -27,6 +27,7 @@ export function MergeScreen(): ReactNode {
   const t = useText(mergeText);
   const book = useBook();
   const write = useWrite();
+  const reportFailure = useReportFailure();
   const { show } = useCountry();
   const { id: opened } = useLocalSearchParams<{ id?: string }>();
   const twins = useRead(findTwins)?.filter(
@@ -35,8 +36,8 @@ export function MergeScreen(): ReactNode {
 
   async function merge(first: string, second: string): Promise<void> {
     const [id, otherId] = second === opened ? [second, first] : [first, second];
-    const client = await book.read(readProfile, id);
-    const other = await book.read(readProfile, otherId);
+    const profiles = Promise.all([id, otherId].map((own) => book.read(readProfile, own)));
+    const [client, other] = (await profiles.catch(reportFailure)) ?? [];
     const identity =
       client &&
       other &&
@@ -63,14 +64,7 @@ export function MergeScreen(): ReactNode {
     if (first && second) await merge(first, second);
   }
 
-  const row = ({
-    item: {
-      pair: [a, b],
-      shared,
-    },
-  }: {
-    item: Twins;
-  }): ReactNode => (
+  const row = ({ pair: [a, b], shared }: Twins): ReactNode => (
     <Row
       title={`${a.name} + ${b.name}`}
       detail={asLines([show(a.phone), show(b.phone)])}
@@ -91,15 +85,11 @@ export function MergeScreen(): ReactNode {
         <Empty icon={Merge} title={t('noneLikely')} detail={t('noneLikelyHint')} />
       )}
       {!!twins?.length && (
-        <LegendList
+        <List
           data={twins}
           keyExtractor={({ pair }) => pair[1].id}
-          renderItem={row}
-          recycleItems
-          estimatedItemSize={59}
+          renderItem={({ item }) => row(item)}
           ListHeaderComponent={<Section title={t('likely')}>{null}</Section>}
-          style={{ flex: 1 }}
-          contentContainerStyle={{ paddingBottom: FLOATING_CLEARANCE }}
         />
       )}
     </Screen>

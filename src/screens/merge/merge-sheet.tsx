@@ -5,7 +5,7 @@ import { MAX_LENGTH } from '../../domain/schemas';
 import { mergeText } from '../../i18n/text/merge';
 import { useText } from '../../i18n/use-text';
 import { Button } from '../../ui/button';
-import { Choice } from '../../ui/chip';
+import { ChoiceSection } from '../../ui/choice-section';
 import { Section } from '../../ui/layout';
 import { Row } from '../../ui/row';
 import { Sheet } from '../../ui/sheet';
@@ -34,14 +34,12 @@ export function MergeSheet({ pair, onAnswer }: MergeSheetProps): ReactNode {
     const values = [...new Set(pair.flatMap((client) => client[field] ?? []))];
     return (
       values.length > 1 && (
-        <Section title={label} inset>
-          <Choice
-            label={label}
-            options={values.map((value) => ({ value, label: shown(value) }))}
-            value={identity[field]}
-            onChange={(value) => setIdentity({ ...identity, [field]: value })}
-          />
-        </Section>
+        <ChoiceSection
+          label={label}
+          options={values.map((value) => ({ value, label: shown(value) }))}
+          value={identity[field]}
+          onChange={(value) => setIdentity({ ...identity, [field]: value })}
+        />
       )
     );
   }

@@ -5,6 +5,7 @@ import { planText } from '../../i18n/text/plan';
 import { useText } from '../../i18n/use-text';
 import type { Billing } from '../../ports/vendors';
 import { Button } from '../../ui/button';
+import { Hint } from '../../ui/hint';
 import { Column } from '../../ui/layout';
 import { useCovered } from '../../ui/overlay';
 import { goBack, Screen } from '../../ui/screen';
@@ -71,9 +72,7 @@ function Overview({ plan, onSale }: { plan: Plan; onSale: boolean }): ReactNode 
       {!onSale && <Notice text={t('noBilling')} />}
       {overLimit && <Notice text={t('overLimit')} />}
       <Tiers counts={counts} pro={plan.pro} freeBackup={!onSale} />
-      <Text variant="caption" tone="muted">
-        {t('inBoth')}
-      </Text>
+      <Hint>{t('inBoth')}</Hint>
     </Column>
   );
 }

@@ -13,25 +13,21 @@ interface Archivable {
   active: boolean;
 }
 
-export function RemoveButton({
-  record,
-  remove,
-  onRemoved,
-}: {
+type Fate = 'archived' | 'deleted';
+
+interface RemoveButtonProps {
   record: Archivable;
-  remove: Operation<string, 'archived' | 'deleted'>;
+  remove: Operation<string, Fate>;
   onRemoved: () => void;
-}): ReactNode {
+}
+
+export function RemoveButton({ record, remove, onRemoved }: RemoveButtonProps): ReactNode {
   const t = useText(settingsText);
   const write = useWrite();
+  const done = (fate: Fate): string =>
+    fate === 'archived' ? t('wasArchived', record) : t('removed');
   async function press(): Promise<void> {
-    if (
-      await write(remove, record.id, {
-        done: (fate) =>
-          fate === 'archived' ? t('wasArchived', { name: record.name }) : t('removed'),
-      })
-    )
-      onRemoved();
+    if (await write(remove, record.id, { done })) onRemoved();
   }
   return <Button label={t('remove')} onPress={press} />;
 }

@@ -86,12 +86,10 @@ export function BarberEditor({
     onSave: (fields, values) =>
       country.withPhone({ text: values.phone, saved }, async (phone) => {
         const done = { done: t('saved') };
-        if (
-          await (barber
-            ? write(editBarber, { id: barber.id, ...fields, phone }, done)
-            : write(addBarber, { ...fields, phone }, done))
-        )
-          onClose();
+        const saving = barber
+          ? write(editBarber, { id: barber.id, ...fields, phone }, done)
+          : write(addBarber, { ...fields, phone }, done);
+        if (await saving) onClose();
       }),
   });
 

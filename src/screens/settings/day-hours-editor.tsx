@@ -6,6 +6,7 @@ import type { Week } from '../../domain/hours';
 import { week as weekSchema } from '../../domain/schemas';
 import type { Span } from '../../domain/spans';
 import { weekdaysFrom, type Weekday } from '../../domain/time';
+import { toggled } from '../../domain/toggled';
 import { capitalised } from '../../i18n/format';
 import { hoursText } from '../../i18n/text/hours';
 import { useText } from '../../i18n/use-text';
@@ -124,13 +125,7 @@ export function DayHoursEditor({ week, weekday, onSave, onClose }: DayHoursProps
               role="checkbox"
               label={format.weekday(other, 'weekdayShort')}
               selected={days.includes(other)}
-              onPress={() =>
-                editor.set({
-                  days: days.includes(other)
-                    ? days.filter((day) => day !== other)
-                    : [...days, other],
-                })
-              }
+              onPress={() => editor.set({ days: toggled(days, other) })}
             />
           ))}
         </ChipWrap>

@@ -8,11 +8,11 @@ import { capitalised } from '../../i18n/format';
 import { hoursText } from '../../i18n/text/hours';
 import { useText } from '../../i18n/use-text';
 import { openSheet } from '../../ui/ask';
-import { Choice } from '../../ui/chip';
-import { Column, Section } from '../../ui/layout';
+import { ChoiceSection } from '../../ui/choice-section';
+import { Hint } from '../../ui/hint';
+import { Column } from '../../ui/layout';
 import { Row, SwitchRow } from '../../ui/row';
 import { Screen } from '../../ui/screen';
-import { Text } from '../../ui/text';
 import { BarberChips } from '../shared/barber-choice';
 import { useFormat, useShop } from '../shared/shop';
 import { useWrite } from '../shared/write';
@@ -22,12 +22,10 @@ export function HoursScreen(): ReactNode {
   const t = useText(hoursText);
   const write = useWrite();
   const format = useFormat();
-  const { settings, barberById, activeBarbers, isTeam } = useShop();
+  const { settings, activeBarbers, isTeam } = useShop();
+  const [barberId, setBarberId] = useState<string | null>(null);
   // A barber left alone may still have hours of their own, and those are the ones in force.
-  const [barberId, setBarberId] = useState(
-    !isTeam && activeBarbers[0].week ? activeBarbers[0].id : null,
-  );
-  const barber = barberById(barberId ?? '');
+  const barber = activeBarbers.find(({ id, week }) => (isTeam ? id === barberId : week));
   const week = barber ? barber.week : settings.week;
   const done = { done: t('saved') };
 
@@ -60,17 +58,14 @@ export function HoursScreen(): ReactNode {
             onPress={() => openSheet(DayHoursEditor, { week, weekday, onSave: save })}
           />
         ))}
-      <Section title={t('slotStep')} inset>
-        <Choice
-          label={t('slotStep')}
-          options={SLOT_STEPS.map((value) => ({ value, label: format.duration(value) }))}
-          value={settings.slotStepMin}
-          onChange={(slotStepMin) => write(updateSettings, { slotStepMin })}
-        />
-        <Text variant="caption" tone="muted">
-          {t('slotStepHint')}
-        </Text>
-      </Section>
+      <ChoiceSection
+        label={t('slotStep')}
+        options={SLOT_STEPS.map((value) => ({ value, label: format.duration(value) }))}
+        value={settings.slotStepMin}
+        onChange={(slotStepMin) => write(updateSettings, { slotStepMin })}
+      >
+        <Hint>{t('slotStepHint')}</Hint>
+      </ChoiceSection>
     </Screen>
   );
 }

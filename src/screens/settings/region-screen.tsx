@@ -6,8 +6,8 @@ import { countryName } from '../../i18n/countries';
 import { capitalised } from '../../i18n/format';
 import { settingsText } from '../../i18n/text/settings';
 import { useText } from '../../i18n/use-text';
-import { Choice, type Option } from '../../ui/chip';
-import { Section } from '../../ui/layout';
+import type { Option } from '../../ui/chip';
+import { ChoiceSection } from '../../ui/choice-section';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { useCountry } from '../shared/country';
@@ -38,14 +38,12 @@ export function RegionScreen(): ReactNode {
     options: readonly Option<Settings[Key]>[],
   ): ReactNode {
     return (
-      <Section title={label} inset>
-        <Choice
-          label={label}
-          options={options}
-          value={settings[key]}
-          onChange={(value) => write(updateSettings, { [key]: value })}
-        />
-      </Section>
+      <ChoiceSection
+        label={label}
+        options={options}
+        value={settings[key]}
+        onChange={(value) => write(updateSettings, { [key]: value })}
+      />
     );
   }
 

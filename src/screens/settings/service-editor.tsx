@@ -8,8 +8,8 @@ import { settingsText } from '../../i18n/text/settings';
 import { useText } from '../../i18n/use-text';
 import { Chip, ChipWrap } from '../../ui/chip';
 import { Field } from '../../ui/field';
+import { Hint } from '../../ui/hint';
 import { SideBySide } from '../../ui/layout';
-import { Text } from '../../ui/text';
 import { DurationAndPrice } from '../shared/duration-and-price';
 import { FormSheet, useEditor } from '../shared/form';
 import { useFormat } from '../shared/shop';
@@ -44,12 +44,10 @@ export function ServiceEditor({
     }),
     async onSave(fields) {
       const done = { done: t('saved') };
-      if (
-        await (service
-          ? write(editService, { id: service.id, ...fields }, done)
-          : write(addService, fields, done))
-      )
-        onClose();
+      const saving = service
+        ? write(editService, { id: service.id, ...fields }, done)
+        : write(addService, fields, done);
+      if (await saving) onClose();
     },
   });
 
@@ -74,9 +72,7 @@ export function ServiceEditor({
             />
             <Field label={t('processing')} inputMode="numeric" {...editor.field('processingMin')} />
           </SideBySide>
-          <Text variant="caption" tone="muted">
-            {t('processingHint')}
-          </Text>
+          <Hint>{t('processingHint')}</Hint>
           <Field label={t('cleanup')} inputMode="numeric" {...editor.field('cleanupMin')} />
         </>
       ) : (

@@ -10,6 +10,7 @@ import { shareText } from '../../i18n/text/share';
 import { useText } from '../../i18n/use-text';
 import { openSheet } from '../../ui/ask';
 import { Tile } from '../../ui/button';
+import { Hint } from '../../ui/hint';
 import { Column, Inline } from '../../ui/layout';
 import { Row } from '../../ui/row';
 import { Notice } from '../../ui/states';
@@ -72,9 +73,9 @@ export function BookingLink({ phone }: { phone: string }): ReactNode {
           <Text variant="strong" center>
             {contact}
           </Text>
-          <Text variant="caption" tone="muted" center numberOfLines={1}>
+          <Hint center numberOfLines={1}>
             {link}
-          </Text>
+          </Hint>
         </Column>
         <Inline style={styles.tiles}>
           <Tile icon={Share2} label={t('shareLink')} onPress={() => handOver(links.share(link))} />

@@ -5,6 +5,7 @@ import { readFreeTimes } from '../../book/free-times';
 import { linesFor } from '../../domain/lines';
 import type { ClientSummary } from '../../domain/model';
 import type { Day, DayRange } from '../../domain/time';
+import { toggled } from '../../domain/toggled';
 import { freeTimesText } from '../../i18n/free-times';
 import { shareText } from '../../i18n/text/share';
 import { useText } from '../../i18n/use-text';
@@ -21,6 +22,7 @@ import { useToday } from '../shared/clock';
 import { useHandOver } from '../shared/messaging';
 import { dotted, useNaming } from '../shared/naming';
 import { usePorts } from '../shared/ports';
+import { usePublicName } from '../shared/public-name';
 import { useReachOut } from '../shared/reach-out';
 import { ServiceChips } from '../shared/service-chips';
 import { useFormat, useShop } from '../shared/shop';
@@ -93,7 +95,8 @@ export function FreeTimesScreen(): ReactNode {
   const today = useToday();
   const format = useFormat();
   const naming = useNaming();
-  const { settings, activeServices, barberById } = useShop();
+  const publicName = usePublicName();
+  const { settings, activeServices } = useShop();
   const [chosen, setRange] = useState<DayRange>();
   const [barberId, setBarberId] = useState<string | null>(null);
   const [serviceIds, setServiceIds] = useState<string[]>([]);
@@ -111,7 +114,7 @@ export function FreeTimesScreen(): ReactNode {
     heading: dotted(
       t('freeAt', { shop: settings.shopName }),
       lines && naming.services(lines),
-      barberId && barberById(barberId)?.name,
+      publicName(barberId),
     ),
     times: freeTimesText(free?.slots ?? [], { from: today, to: range.to }, format),
   };
@@ -150,9 +153,7 @@ export function FreeTimesScreen(): ReactNode {
         <Section title={t('toFit')} inset>
           <ServiceChips
             selectedIds={serviceIds}
-            onToggle={({ id }, selected) =>
-              setServiceIds(selected ? [...serviceIds, id] : serviceIds.filter((own) => own !== id))
-            }
+            onToggle={({ id }) => setServiceIds(toggled(serviceIds, id))}
           />
         </Section>
       )}

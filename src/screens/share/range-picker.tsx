@@ -3,22 +3,16 @@ import type { Day, DayRange } from '../../domain/time';
 import { shareText } from '../../i18n/text/share';
 import { useText } from '../../i18n/use-text';
 import { Chip, ChipStrip } from '../../ui/chip';
-import { Labelled } from '../../ui/field';
-import { Column, Inline } from '../../ui/layout';
+import { Column } from '../../ui/layout';
 import { showToast } from '../../ui/toast';
 import { useToday } from '../shared/clock';
-import { DateChip } from '../shared/date-picker';
+import { RangeChips, type RangeProps } from '../shared/range-chips';
 
 const MOST_DAYS = 90;
 
 export const daysFrom = (from: Day, count: number): DayRange => ({ from, to: from + count - 1 });
 
-interface RangePickerProps {
-  value: DayRange;
-  onChange: (range: DayRange) => void;
-}
-
-export function RangePicker({ value: { from, to }, onChange }: RangePickerProps): ReactNode {
+export function RangePicker({ value, onChange }: RangeProps): ReactNode {
   const t = useText(shareText);
   const today = useToday();
   const presets = [
@@ -44,27 +38,14 @@ export function RangePicker({ value: { from, to }, onChange }: RangePickerProps)
             key={label}
             role="radio"
             label={label}
-            selected={range.from === from && range.to === to}
+            selected={range.from === value.from && range.to === value.to}
             onPress={() => onChange(range)}
           />
         ))}
       </ChipStrip>
-      <Inline inset wrap>
-        <Labelled label={t('from')}>
-          <DateChip
-            label={t('from')}
-            value={from}
-            onChange={(day) => change({ from: day, to: Math.max(day, to) })}
-          />
-        </Labelled>
-        <Labelled label={t('until')}>
-          <DateChip
-            label={t('until')}
-            value={to}
-            onChange={(day) => change({ from: Math.min(from, day), to: day })}
-          />
-        </Labelled>
-      </Inline>
+      <Column inset>
+        <RangeChips value={value} onChange={change} />
+      </Column>
     </Column>
   );
 }

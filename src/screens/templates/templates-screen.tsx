@@ -10,7 +10,7 @@ import { templateText } from '../../i18n/text/templates';
 import { useText } from '../../i18n/use-text';
 import { openSheet } from '../../ui/ask';
 import { Button, IconButton } from '../../ui/button';
-import { Choice } from '../../ui/chip';
+import { ChoiceSection } from '../../ui/choice-section';
 import { Column, Inline, Section } from '../../ui/layout';
 import { CheckMark } from '../../ui/marks';
 import { Row } from '../../ui/row';
@@ -47,14 +47,12 @@ export function TemplatesScreen(): ReactNode {
         />
       }
     >
-      <Section title={t('messagingApp')} inset>
-        <Choice
-          label={t('messagingApp')}
-          options={MESSAGING_APPS.map((value) => ({ value, label: appName(value) }))}
-          value={settings.messagingApp}
-          onChange={(messagingApp) => write(updateSettings, { messagingApp })}
-        />
-      </Section>
+      <ChoiceSection
+        label={t('messagingApp')}
+        options={MESSAGING_APPS.map((value) => ({ value, label: appName(value) }))}
+        value={settings.messagingApp}
+        onChange={(messagingApp) => write(updateSettings, { messagingApp })}
+      />
       <Section title={t('inUse')}>
         {wordings?.all.map((wording) => {
           const checked = wording.id === wordings.usual.id;

@@ -12,6 +12,7 @@ import { useText } from '../../i18n/use-text';
 import { openSheet } from '../../ui/ask';
 import { Button } from '../../ui/button';
 import { Chip, ChipStrip } from '../../ui/chip';
+import { Hint } from '../../ui/hint';
 import { Column, Inline, Rule, Section } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { Empty } from '../../ui/states';
@@ -26,8 +27,6 @@ import { useShop } from '../shared/shop';
 import { WaitSheet } from '../shared/wait-sheet';
 import { useMessageWaiting, useWaitlist } from '../shared/waiting';
 import { useAddToWaitlist } from '../shared/waitlist-offer';
-
-const TIMES_SHOWN = 6;
 
 function Entry({ entry }: { entry: Waiting }): ReactNode {
   const t = useText(waitlistText);
@@ -50,12 +49,12 @@ function Entry({ entry }: { entry: Waiting }): ReactNode {
         <Text variant="caption">
           {dotted(...days.map(naming.day), partOfDay !== 'any' && t(partOfDay))}
         </Text>
-        <Text variant="caption" tone="muted">
+        <Hint>
           {dotted(
             naming.services(linesFor(serviceIds, services)),
             isTeam && (barberById(barberId ?? '')?.name ?? t('anyBarber')),
           )}
-        </Text>
+        </Hint>
       </Touchable>
       {offers.length > 0 && (
         <ChipStrip>
@@ -65,7 +64,7 @@ function Entry({ entry }: { entry: Waiting }): ReactNode {
             spoken={t('messageName', { name })}
             onPress={() => message(entry)}
           />
-          {offers.slice(0, TIMES_SHOWN).map((offer) => (
+          {offers.map((offer) => (
             <Chip
               key={offer.start}
               icon={Plus}
