@@ -32,3 +32,11 @@ export function keepCoveredScreensLaidOut(): void {
   const rule = '[aria-hidden="true"][style*="display: none"] { display: flex !important }';
   document.head.append(Object.assign(document.createElement('style'), { textContent: rule }));
 }
+
+/** op-sqlite's browser build mistakes the semicolon inside a trigger for a second statement. */
+export function hushTriggerWarnings(): void {
+  const { warn } = globalThis.console;
+  globalThis.console.warn = (...parts: unknown[]) => {
+    if (!String(parts[0]).startsWith('[op-sqlite] Web execute()')) warn(...parts);
+  };
+}
