@@ -1,7 +1,7 @@
 import { buildSync } from 'esbuild';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { rmSync } from 'node:fs';
+import { existsSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { seeded } from '../../dev/sample/random';
 import { listCopies } from '../../src/book/backup/copies';
@@ -37,11 +37,17 @@ async function killWriter(file, { seed, steps, delayMs }) {
   const writer = spawn(process.execPath, [WRITER, file, seed], {
     stdio: ['ignore', 'pipe', 'inherit'],
   });
+  function kill() {
+    // Every other kill waits for a write to be under way, which its journal shows.
+    const waits = seed % 2 === 0 && writer.exitCode === null && !existsSync(`${file}-journal`);
+    if (waits) setImmediate(kill);
+    else writer.kill('SIGKILL');
+  }
   let acknowledged = -1;
   let timer;
   writer.stdout.on('data', (dots) => {
     acknowledged += dots.length;
-    if (acknowledged >= steps) timer ??= setTimeout(() => writer.kill('SIGKILL'), delayMs);
+    if (acknowledged >= steps) timer ??= setTimeout(kill, delayMs);
   });
   expect(await once(writer, 'close')).toEqual([null, 'SIGKILL']);
   return acknowledged;
