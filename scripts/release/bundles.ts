@@ -8,7 +8,7 @@ const SHIPPED = /^\/(index\.ts$|(src|modules|assets|node_modules)\/)/;
 
 const readJson = <Value>(file: string): Value => JSON.parse(readFileSync(file, 'utf8'));
 
-/** Exports the release entry to Hermes bytecode for both platforms. */
+/** Compiles as both release builds do: with a source map, which takes Hermes's debug tables. */
 export function checkBundles(folder: string): Finding[] {
   runExpo('cli', 'export', '--source-maps', '--output-dir', folder);
   const { fileMetadata } = readJson<{

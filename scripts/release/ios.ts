@@ -16,6 +16,14 @@ const DEVELOPMENT_ONLY = 'NSLocalNetworkUsageDescription';
 
 const UNWANTED = ['UIBackgroundModes', 'UIFileSharingEnabled'];
 
+function releaseSettings(folder: string): object {
+  const project = IOSConfig.XcodeUtils.getPbxproj(folder);
+  const release = IOSConfig.Target.getXCBuildConfigurationFromPbxproj(project, {
+    buildConfiguration: 'Release',
+  });
+  return release?.buildSettings ?? {};
+}
+
 export function checkIos(folder: string): Finding[] {
   const app = IOSConfig.Paths.getSourceRoot(folder);
   const read = (file: string): string => readFileSync(join(app, file), 'utf8');
@@ -48,6 +56,10 @@ export function checkIos(folder: string): Finding[] {
     {
       claim: 'ios: no push or iCloud entitlement, background mode or file sharing',
       faults: [...Object.keys(entitlements), ...UNWANTED.filter((key) => info[key])],
+    },
+    {
+      claim: 'ios: a release keeps debug tables out of its bytecode',
+      faults: 'SOURCEMAP_FILE' in releaseSettings(folder) ? [] : ['SOURCEMAP_FILE is not set'],
     },
   ];
 }

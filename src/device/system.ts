@@ -1,7 +1,7 @@
 import currencies from 'country-to-currency';
 import { randomUUID } from 'expo-crypto';
 import { getCalendars, getLocales } from 'expo-localization';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { LANGUAGES } from '../domain/model';
 import type { Weekday } from '../domain/time';
 import type { System } from '../ports/system';
@@ -9,9 +9,18 @@ import type { System } from '../ports/system';
 const isCountry = (code: string | null): code is keyof typeof currencies =>
   code !== null && code in currencies;
 
+let lastZone: string | undefined;
+
+function zone(): string {
+  const name = getCalendars()[0].timeZone ?? 'UTC';
+  // On iOS, Hermes can refuse a name such as Asia/Kolkata until it has met it as its default zone.
+  if (Platform.OS === 'ios' && name !== lastZone) new Intl.DateTimeFormat();
+  return (lastZone = name);
+}
+
 export const system: System = {
   now: () => Date.now(),
-  zone: () => getCalendars()[0].timeZone ?? 'UTC',
+  zone,
   newId: () => randomUUID(),
 
   region() {
