@@ -54,6 +54,11 @@ module.exports = defineConfig(
       ],
       'no-restricted-syntax': [
         'error',
+        {
+          selector:
+            ':matches(JSXFragment, JSXElement:not([openingElement.name.name=/^(Text|Hint)$/])) > :matches(JSXText[value=/\\S|^ +$/], JSXExpressionContainer[expression.type=/Literal$/][expression.raw!="null"])',
+          message: 'A phone cannot draw text outside <Text>, though a browser can.',
+        },
         { selector: 'Property[key.name=/^(signDisplay|notation)$/]', message },
         {
           selector:
