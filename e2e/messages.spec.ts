@@ -107,7 +107,7 @@ test('check 8: the nightly alert lists both appointments, and opens their day', 
   await expect(app.control("Remind tomorrow's clients")).toBeInViewport();
 
   await app.panel('Alerts denied', 'radio');
-  await openSetting(app, 'Open system settings');
+  await openSetting(app, 'Open phone settings');
   await expectOutside(app).toMatchObject({ kind: 'settings' });
 });
 

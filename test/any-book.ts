@@ -1,7 +1,7 @@
 // Books with every column of every table filled at random. The tables and columns come from the
 // database itself, so one that is added later is filled too, with no change here.
 import fc from 'fast-check';
-import { withSearchKeys } from '../src/book/clients';
+import { WIPED, withSearchKeys } from '../src/book/clients';
 import { insert } from '../src/book/rows';
 import * as model from '../src/domain/model';
 import { MAX_PRICE } from '../src/domain/money';
@@ -73,7 +73,6 @@ function anyValue(table, { name, type, notnull }) {
 
 // The rules that tie a row's columns together.
 const ending = (row) => ({ ...row, end: row.start + row.end });
-const WIPED = { name: '', phone: null, rating: 'none', notes: '', contactRef: null };
 const SETTLE = {
   settings: (row) => ({ ...row, id: 1 }),
   barbers: (row, index) => ({ ...row, active: index === 0 || row.active }),

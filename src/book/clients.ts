@@ -2,6 +2,7 @@ import type { Client, ClientSummary } from '../domain/model';
 import { phoneKey } from '../domain/phone-key';
 import { Refusal } from '../domain/refusal';
 import { clientSchema, valid, type ClientInput } from '../domain/schemas';
+import { searchWords } from '../domain/search';
 import { fold } from '../domain/text';
 import { insert, update, type Stored } from './rows';
 import type { Tx } from './tx';
@@ -47,22 +48,23 @@ export async function editClient(
   await update(tx, 'clients', id, withSearchKeys(valid(clientSchema, { ...client, ...changes })));
 }
 
+export const WIPED: Omit<Client, 'id' | 'createdAt'> = {
+  name: '',
+  phone: null,
+  rating: 'none',
+  notes: '',
+  contactRef: null,
+  deleted: true,
+  lastMessagedAt: null,
+  snoozedUntil: null,
+};
+
 /** Wipes who the client was. Their appointments and revenue stay. */
 export async function deleteClient(
   tx: Tx,
   { id, cancelFuture }: { id: string; cancelFuture: boolean },
 ): Promise<void> {
-  const wiped: Omit<Client, 'id' | 'createdAt'> = {
-    name: '',
-    phone: null,
-    rating: 'none',
-    notes: '',
-    contactRef: null,
-    deleted: true,
-    lastMessagedAt: null,
-    snoozedUntil: null,
-  };
-  await update(tx, 'clients', id, withSearchKeys(wiped));
+  await update(tx, 'clients', id, withSearchKeys(WIPED));
   await tx.run('DELETE FROM waitlist WHERE clientId = ?', [id]);
   await tx.run(
     'DELETE FROM outbox WHERE appointmentId IN (SELECT id FROM appointments WHERE clientId = ?)',
@@ -90,23 +92,15 @@ async function listWhere(
   return rows.map((row) => ({ ...row, deleted: false }));
 }
 
-const MAX_SEARCH_WORDS = 12;
-
-/** Each typed word must begin a word of the name or, if it is digits, occur in the phone. */
 export function searchClients(
   tx: Tx,
   { text, limit }: { text: string; limit: number },
 ): Promise<ClientSummary[]> {
-  const words = fold(text)
-    .replace(/(\d) (?=\d)/g, '$1')
-    .split(' ')
-    .filter(Boolean)
-    .slice(0, MAX_SEARCH_WORDS);
+  const words = searchWords(text);
   return listWhere(
     tx,
     words.map(() => `(instr(' ' || folded, ?) OR instr(phone, ?))`),
-    // A number typed as it is dialled starts with zeros that E.164 leaves out.
-    words.flatMap((word) => [` ${word}`, word.replace(/^0+(?=\d)/, '')]),
+    words.flatMap(({ inName, inPhone }) => [inName, inPhone]),
     limit,
   );
 }

@@ -2,12 +2,12 @@
 export type OnProgress = (fraction: number) => void;
 
 /** A long job awaits this between its steps. */
-export type Step = (fraction: number) => Promise<void>;
+export type Pace = (fraction: number) => Promise<void>;
 
 const BUSY_MS = 40;
 
 /** Every so often, reports progress and gives the screen a turn. */
-export function paced(onProgress: OnProgress): Step {
+export function paced(onProgress: OnProgress): Pace {
   let restedAt = -Infinity;
   return async (fraction) => {
     if (performance.now() - restedAt < BUSY_MS) return;
@@ -18,11 +18,11 @@ export function paced(onProgress: OnProgress): Step {
 }
 
 /** For a job that no screen waits on. */
-export const unpaced: Step = () => Promise.resolve();
+export const unpaced: Pace = () => Promise.resolve();
 
 /** For a part of a job, which fills that stretch of its progress. */
 export const between =
-  (pace: Step, from: number, to: number): Step =>
+  (pace: Pace, from: number, to: number): Pace =>
   (fraction) =>
     pace(from + (to - from) * fraction);
 
@@ -37,7 +37,7 @@ export function counting<Result>(
 
 export async function mapPaced<Item, Output>(
   items: readonly Item[],
-  pace: Step,
+  pace: Pace,
   work: (item: Item) => Output | Promise<Output>,
 ): Promise<Output[]> {
   const outputs: Output[] = [];

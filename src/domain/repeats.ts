@@ -3,7 +3,7 @@ import { DAY, dayFrom, dayOf, partsOf, type Day, type WallTime } from './time';
 export type Repeat = { everyWeeks: number } & ({ count: number } | { until: Day });
 
 /** The last day that a repeat may reach: two years on from today, or from its start if that is past. */
-export function repeatHorizon(start: WallTime, today: Day): Day {
+function repeatHorizon(start: WallTime, today: Day): Day {
   const { year, month, date } = partsOf(Math.min(today, dayOf(start)));
   return dayFrom(year + 2, month, date);
 }

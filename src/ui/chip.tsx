@@ -1,6 +1,7 @@
 import type { ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Icon, type Glyph } from './icon';
+import { Section } from './layout';
 import { Dot } from './marks';
 import { Text } from './text';
 import { radius, space, TARGET, useColors } from './theme';
@@ -107,6 +108,19 @@ export function Choice<Value>({ label, options, value, onChange }: ChoiceProps<V
         />
       ))}
     </View>
+  );
+}
+
+/** The same as a titled section, followed by any children. */
+export function ChoiceSection<Value>({
+  children,
+  ...choice
+}: ChoiceProps<Value> & { children?: ReactNode }): ReactNode {
+  return (
+    <Section title={choice.label} inset>
+      <Choice {...choice} />
+      {children}
+    </Section>
   );
 }
 

@@ -6,7 +6,7 @@ import { useText } from '../i18n/use-text';
 import { IconButton } from './button';
 import { Icon } from './icon';
 import { Column } from './layout';
-import { Text } from './text';
+import { Hint, Text } from './text';
 import { radius, space, TARGET, typography, useColors } from './theme';
 
 interface InputProps extends Omit<TextInputProps, 'style'> {
@@ -81,11 +81,7 @@ export function Field({ hint, ...input }: FieldProps): ReactNode {
     <Labelled label={input.label}>
       <Input {...input} />
       <FieldError>{input.error}</FieldError>
-      {!input.error && !!hint && (
-        <Text variant="caption" tone="muted">
-          {hint}
-        </Text>
-      )}
+      {!input.error && !!hint && <Hint>{hint}</Hint>}
     </Labelled>
   );
 }

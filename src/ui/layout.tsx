@@ -54,7 +54,7 @@ interface SectionProps {
   title?: string;
   /** Gives the content the page's margins. Leave it off for rows. */
   inset?: boolean;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 export function Section({ title, inset, children }: SectionProps): ReactNode {

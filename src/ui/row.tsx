@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type Glyph } from './icon';
 import { Column } from './layout';
 import { CheckMark, Dot } from './marks';
-import { Text } from './text';
+import { Hint, Text } from './text';
 import { radius, space, useColors, type Tone } from './theme';
 import { Touchable, type Action } from './touchable';
 
@@ -43,11 +43,7 @@ export function Row({
       {leading}
       <Column grow>
         <Text tone={tone}>{title}</Text>
-        {!!detail && (
-          <Text variant="caption" tone="muted">
-            {detail}
-          </Text>
-        )}
+        {!!detail && <Hint>{detail}</Hint>}
       </Column>
       {!!value && (
         <Text tone="muted" style={styles.value}>

@@ -34,7 +34,7 @@ interface ScreenProps {
   below?: ReactNode;
   /** Turn off when the content is a list that scrolls by itself. */
   scroll?: boolean;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 export function Screen({

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type Glyph } from './icon';
 import { Column, Inline } from './layout';
-import { Text } from './text';
+import { Hint, Text } from './text';
 import { radius, space, useColors } from './theme';
 
 interface EmptyProps {
@@ -80,9 +80,7 @@ export function Progress({ label, fraction }: { label: string; fraction: number 
       aria-valuemax={100}
       aria-valuenow={percent}
     >
-      <Text variant="caption" tone="muted">
-        {label}
-      </Text>
+      <Hint>{label}</Hint>
       <View style={[styles.bar, { backgroundColor: colors.rule }]}>
         <View style={[styles.bar, { backgroundColor: colors.accent, width: `${percent}%` }]} />
       </View>

@@ -39,3 +39,8 @@ export function Text({
     />
   );
 }
+
+/** Quiet words beside or under the main ones. */
+export const Hint = (props: TextProps): ReactNode => (
+  <Text variant="caption" tone="muted" {...props} />
+);

@@ -6,7 +6,7 @@ import * as rules from '../../domain/schemas';
 import { templateSchema } from '../../domain/templates';
 import { DAY } from '../../domain/time';
 import { wantSchema } from '../../domain/waitlist';
-import { withSearchKeys } from '../clients';
+import { WIPED, withSearchKeys } from '../clients';
 import { DEFAULT_SETTINGS } from '../shop';
 import * as field from './fields';
 import {
@@ -69,7 +69,6 @@ const timing = {
   processingMin: plain(offer.processingMin),
   cleanupMin: plain(offer.cleanupMin),
 };
-const WIPED = { name: '', phone: null, rating: 'none', notes: '', contactRef: null } as const;
 
 /** The file's lists by name, each after those it refers to. */
 export const LISTS: Record<string, Part> = {

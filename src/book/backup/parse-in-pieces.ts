@@ -1,4 +1,4 @@
-import type { Step } from '../../domain/progress';
+import type { Pace } from '../../domain/progress';
 import { BadBackup } from './fault';
 
 const PIECE_BYTES = 128 * 1024;
@@ -31,7 +31,7 @@ function decode(decoder: TextDecoder, piece?: Uint8Array): string {
  */
 export async function parseInPieces(
   bytes: Uint8Array,
-  pace: Step,
+  pace: Pace,
   pieceBytes = PIECE_BYTES,
 ): Promise<Record<string, unknown>> {
   const decoder = new TextDecoder('utf-8', { fatal: true });

@@ -6,7 +6,7 @@ import {
   type Tally,
 } from '../../domain/import/outcomes';
 import type { Candidate } from '../../domain/import/people';
-import { unpaced, type Step } from '../../domain/progress';
+import { unpaced, type Pace } from '../../domain/progress';
 import { addClients } from '../clients';
 import { roomFor } from '../limits';
 import type { Tx } from '../tx';
@@ -21,7 +21,7 @@ export async function knownClients(tx: Tx): Promise<KnownClients> {
 interface ClientImport {
   candidates: readonly Candidate[];
   source: Source;
-  pace?: Step;
+  pace?: Pace;
 }
 
 const PAGE = 500;

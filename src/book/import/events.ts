@@ -6,7 +6,7 @@ import {
   type PlannedAppointment,
 } from '../../domain/import/event-plan';
 import { tally, type Tally } from '../../domain/import/outcomes';
-import { mapPaced, unpaced, type Step } from '../../domain/progress';
+import { mapPaced, unpaced, type Pace } from '../../domain/progress';
 import { MAX_LENGTH } from '../../domain/schemas';
 import { clipped, fold } from '../../domain/text';
 import { at, dayOf } from '../../domain/time';
@@ -35,7 +35,7 @@ export async function knownEvents(tx: Tx): Promise<KnownEvents> {
 
 export async function importEvents(
   tx: Tx,
-  { pace = unpaced, ...input }: CalendarImport & { pace?: Step },
+  { pace = unpaced, ...input }: CalendarImport & { pace?: Pace },
 ): Promise<Tally> {
   const planned = planEvents(input, await knownEvents(tx));
   const added = new Map<string, string>();

@@ -1,4 +1,4 @@
-import { between, mapPaced, unpaced, type Step } from '../progress';
+import { between, mapPaced, unpaced, type Pace } from '../progress';
 import type { Span } from '../spans';
 import { at, DAY, dayFrom, dayOf, isoDay, partsOf, type Day } from '../time';
 import { inShop, readEntry, type Entry, type Moment } from './calendar-entry';
@@ -98,7 +98,7 @@ export interface CalendarOptions {
   from: Day;
   /** The shop's. */
   zone: string;
-  pace?: Step;
+  pace?: Pace;
 }
 
 /** The occurrences in the year that starts on `from`, in order, then the events that could not be read. */

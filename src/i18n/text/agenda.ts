@@ -18,15 +18,13 @@ export const agendaText = catalogue('agenda', {
     pt: 'Está fechado, mas você ainda pode agendar.',
   },
   free: { en: 'Free', es: 'Libre', pt: 'Livre' },
-  now: { en: 'Now', es: 'Ahora', pt: 'Agora' },
   allDay: { en: 'All day', es: 'Todo el día', pt: 'O dia todo' },
   fromDayBefore: { en: 'From the day before', es: 'Del día anterior', pt: 'Do dia anterior' },
   showTimeline: { en: 'Show the timeline', es: 'Ver por columnas', pt: 'Ver em colunas' },
   showList: { en: 'Show the list', es: 'Ver la lista', pt: 'Ver a lista' },
   everyone: { en: 'All', es: 'Todos', pt: 'Todos' },
   moreForDay: { en: 'More for this day', es: 'Más opciones del día', pt: 'Mais opções do dia' },
-  week: { en: 'Week', es: 'Semana', pt: 'Semana' },
-  daySheet: { en: 'Day sheet', es: 'Hoja del día', pt: 'Folha do dia' },
+  daySheet: { en: 'Day sheet', es: 'Hoja del día', pt: 'Resumo do dia' },
 
   select: { en: 'Select', es: 'Seleccionar', pt: 'Selecionar' },
   selectAll: { en: 'Select all', es: 'Todas', pt: 'Todos' },
@@ -53,7 +51,7 @@ export const agendaText = catalogue('agenda', {
   nobodyWaits: {
     en: 'A gap absorbs it: nobody moves',
     es: 'Cabe en un hueco: nadie se mueve',
-    pt: 'Cabe em uma folga: ninguém muda',
+    pt: 'Cabe em um horário vago: ninguém muda',
   },
 
   closeDay: { en: 'Close day', es: 'Cerrar el día', pt: 'Fechar o dia' },
@@ -95,7 +93,6 @@ export const agendaText = catalogue('agenda', {
     es: 'Aquí están tus clientes, con sus notas y visitas. Tráelos desde tus contactos.',
     pt: 'Aqui ficam seus clientes, com observações e visitas. Traga-os dos seus contatos.',
   },
-  skip: { en: 'Skip', es: 'Omitir', pt: 'Pular' },
   next: { en: 'Next', es: 'Siguiente', pt: 'Próxima' },
   gotIt: { en: 'Got it', es: 'Entendido', pt: 'Entendi' },
 });

@@ -18,7 +18,7 @@ export const alertText = catalogue('alerts', {
   },
 
   nightlyAlert: { en: 'Nightly alert', es: 'Aviso nocturno', pt: 'Aviso noturno' },
-  off: { en: 'Off', es: 'Apagado', pt: 'Desligado' },
+  off: { en: 'Off', es: 'Desactivado', pt: 'Desativado' },
   alertsOn: { en: 'Alert me every night', es: 'Avisarme cada noche', pt: 'Avisar toda noite' },
   alertsOnHint: {
     en: 'A notification lists the next day’s appointments.',
@@ -49,9 +49,4 @@ export const alertText = catalogue('alerts', {
     pt: 'Não foi possível programar o aviso noturno.',
   },
   allow: { en: 'Allow notifications', es: 'Permitir notificaciones', pt: 'Permitir notificações' },
-  openSettings: {
-    en: 'Open system settings',
-    es: 'Abrir ajustes del sistema',
-    pt: 'Abrir ajustes do sistema',
-  },
 });

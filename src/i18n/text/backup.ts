@@ -2,8 +2,12 @@ import { catalogue } from '../catalogue';
 
 export const backupText = catalogue('backup', {
   backup: { en: 'Backup', es: 'Copia de seguridad', pt: 'Backup' },
-  exportBackup: { en: 'Export backup', es: 'Exportar copia', pt: 'Exportar backup' },
-  restoreBackup: { en: 'Restore backup', es: 'Restaurar copia', pt: 'Restaurar backup' },
+  exportBackup: { en: 'Export backup', es: 'Exportar copia de seguridad', pt: 'Exportar backup' },
+  restoreBackup: {
+    en: 'Restore backup',
+    es: 'Restaurar copia de seguridad',
+    pt: 'Restaurar backup',
+  },
   lastExport: { en: 'Last export', es: 'Última exportación', pt: 'Última exportação' },
   never: { en: 'Never', es: 'Nunca', pt: 'Nunca' },
   why: {
@@ -13,7 +17,7 @@ export const backupText = catalogue('backup', {
   },
   overdue: {
     en: 'No backup exported in 30 days',
-    es: 'Llevas 30 días sin exportar una copia',
+    es: 'Llevas 30 días sin copia de seguridad',
     pt: 'Nenhum backup exportado há 30 dias',
   },
   backUp: { en: 'Back up', es: 'Exportar', pt: 'Fazer backup' },
@@ -24,7 +28,7 @@ export const backupText = catalogue('backup', {
   },
   notExported: {
     en: 'The backup was not exported. Check that the phone has free space, then try again.',
-    es: 'No se exportó la copia. Comprueba que el teléfono tiene espacio y reinténtalo.',
+    es: 'No se ha exportado la copia. Comprueba que el teléfono tiene espacio e inténtalo de nuevo.',
     pt: 'O backup não foi exportado. Veja se o celular tem espaço livre e tente de novo.',
   },
 
@@ -51,20 +55,17 @@ export const backupText = catalogue('backup', {
     es: 'La agenda volverá a como estaba el {{date}}, {{time}}.',
     pt: 'A agenda volta a ficar como estava em {{date}}, {{time}}.',
   },
-  now: { en: 'Now', es: 'Ahora', pt: 'Agora' },
   after: { en: 'After', es: 'Después', pt: 'Depois' },
-  appointments: { en: 'Appointments', es: 'Citas', pt: 'Agendamentos' },
-  barbers: { en: 'Barbers', es: 'Barberos', pt: 'Barbeiros' },
   safetyCopy: {
     en: 'A copy of the book as it is now is kept first, so you can come back to it.',
     es: 'Antes se guarda una copia de la agenda actual, por si quieres volver a ella.',
-    pt: 'Antes, guardamos uma cópia da agenda atual, caso você queira voltar a ela.',
+    pt: 'Antes, uma cópia da agenda atual fica guardada, caso você queira voltar a ela.',
   },
   restored: { en: 'Book restored', es: 'Agenda restaurada', pt: 'Agenda restaurada' },
 
   copies: {
     en: 'Copies on this phone',
-    es: 'Copias en este teléfono',
+    es: 'Copias automáticas en este teléfono',
     pt: 'Cópias neste celular',
   },
   copiesHint: {
@@ -79,7 +80,7 @@ export const backupText = catalogue('backup', {
   },
   copyFailed: {
     en: 'Today’s copy could not be made. Check that the phone has free space.',
-    es: 'No se pudo hacer la copia de hoy. Comprueba que el teléfono tiene espacio.',
+    es: 'No se ha podido hacer la copia de hoy. Comprueba que el teléfono tiene espacio.',
     pt: 'Não foi possível fazer a cópia de hoje. Veja se o celular tem espaço livre.',
   },
   daily: { en: 'Daily copy', es: 'Copia diaria', pt: 'Cópia diária' },
@@ -91,7 +92,7 @@ export const backupText = catalogue('backup', {
   },
   copyUnreadable: {
     en: 'That copy could not be read, and nothing was changed. Try another.',
-    es: 'No se pudo leer esa copia y no se ha cambiado nada. Prueba con otra.',
+    es: 'No se ha podido leer esa copia y no se ha cambiado nada. Prueba con otra.',
     pt: 'Não foi possível ler essa cópia, e nada foi alterado. Tente outra.',
   },
 
@@ -112,7 +113,7 @@ export const backupText = catalogue('backup', {
   },
   fileUnreadable: {
     en: 'The file could not be read. Save it to this phone, then try again.',
-    es: 'No se pudo leer el archivo. Guárdalo en este teléfono y reinténtalo.',
+    es: 'No se ha podido leer el archivo. Guárdalo en este teléfono e inténtalo de nuevo.',
     pt: 'Não foi possível ler o arquivo. Salve-o neste celular e tente de novo.',
   },
   tooLarge: {
@@ -127,7 +128,7 @@ export const backupText = catalogue('backup', {
   },
   otherFormat: {
     en: 'It was not made by “Export backup”. For a spreadsheet, contacts or a calendar, use “Import a file” in Settings.',
-    es: 'No se creó con «Exportar copia». Para una hoja de cálculo, contactos o un calendario, usa «Importar un archivo» en Ajustes.',
+    es: 'No se creó con «Exportar copia de seguridad». Para una hoja de cálculo, contactos o un calendario, usa «Importar un archivo» en Ajustes.',
     pt: 'Ele não foi criado por “Exportar backup”. Para uma planilha, contatos ou um calendário, use “Importar um arquivo” em Ajustes.',
   },
   otherVersion: {

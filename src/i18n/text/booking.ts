@@ -126,7 +126,6 @@ export const bookingText = catalogue('booking', {
   sendReminder: { en: 'Send reminder', es: 'Enviar recordatorio', pt: 'Enviar lembrete' },
   reminded: { en: 'Reminder sent', es: 'Recordatorio enviado', pt: 'Lembrete enviado' },
   addNote: { en: 'Add a note', es: 'Añadir una nota', pt: 'Adicionar observação' },
-  tip: { en: 'Tip', es: 'Propina', pt: 'Gorjeta' },
   tipsApart: {
     en: 'Tips are kept apart from revenue.',
     es: 'Las propinas no cuentan como ingresos.',

@@ -1,9 +1,7 @@
 import { catalogue } from '../catalogue';
 
 export const daySheetText = catalogue('daySheet', {
-  period: { en: 'Period', es: 'Periodo', pt: 'Período' },
   day: { en: 'Day', es: 'Día', pt: 'Dia' },
-  week: { en: 'Week', es: 'Semana', pt: 'Semana' },
   nothingBooked: { en: 'Nothing booked', es: 'Sin citas', pt: 'Nada agendado' },
   dayOff: { en: 'Day off', es: 'Día libre', pt: 'Dia de folga' },
   private: {
@@ -16,6 +14,4 @@ export const daySheetText = catalogue('daySheet', {
     es: 'Guarda el teléfono de {{name}} y su chat se abrirá directamente.',
     pt: 'Salve o telefone de {{name}} para abrir a conversa direto.',
   },
-  addPhone: { en: 'Add a phone', es: 'Añadir teléfono', pt: 'Adicionar telefone' },
-  sendTo: { en: 'Send to {{name}}', es: 'Enviar a {{name}}', pt: 'Enviar para {{name}}' },
 });

@@ -5,12 +5,12 @@ export const dueBackText = catalogue('dueBack', {
   whoIsDue: {
     en: 'Regulars who are overdue and have nothing booked, by what they spent in the last year.',
     es: 'Habituales que ya tardan y no tienen cita, según lo que gastaron en el último año.',
-    pt: 'Clientes fiéis que passaram da hora e não agendaram, pelo que gastaram no último ano.',
+    pt: 'Clientes fiéis que já deviam ter voltado e não agendaram, pelo que gastaram no último ano.',
   },
   nobodyDue: {
     en: 'Nobody is due back',
     es: 'A nadie le toca volver',
-    pt: 'Ninguém passou da hora',
+    pt: 'Ninguém está demorando a voltar',
   },
   nobodyDueHint: {
     en: 'After three visits marked done, a client shows here when they stay away longer than usual.',
@@ -39,7 +39,6 @@ export const dueBackText = catalogue('dueBack', {
     es: 'Suele venir cada {{span}}\nÚltima visita: {{date}}',
     pt: 'Costuma vir a cada {{span}}\nÚltima visita: {{date}}',
   },
-  messageName: { en: 'Message {{name}}', es: 'Escribir a {{name}}', pt: 'Mensagem para {{name}}' },
   messaged: {
     en: '{{name}} is marked as messaged',
     es: 'Anotado: has escrito a {{name}}',
@@ -50,14 +49,14 @@ export const dueBackText = catalogue('dueBack', {
   snoozeFor: { en: 'Snooze for', es: 'Posponer durante', pt: 'Adiar por' },
   snoozed: {
     en: '{{name}} is snoozed until {{date}}',
-    es: '{{name}} no saldrá hasta el {{date}}',
+    es: '{{name}} no aparecerá hasta el {{date}}',
     pt: '{{name}} fica fora da lista até {{date}}',
   },
   profile: { en: 'Profile', es: 'Ficha', pt: 'Ficha' },
 
   invitation: {
     en: 'Hi {{name}}, it’s {{shop}}. Ready for your next visit?',
-    es: 'Hola, {{name}}. Te escribimos de {{shop}}. ¿Te apetece volver?',
+    es: 'Hola, {{name}}. Te escribimos de {{shop}}. ¿Reservamos tu próxima cita?',
     pt: 'Oi, {{name}}! {{shop}} por aqui. Vamos marcar a próxima visita?',
   },
   freeFor: {

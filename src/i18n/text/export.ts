@@ -1,7 +1,6 @@
 import { catalogue } from '../catalogue';
 
 export const exportText = catalogue('export', {
-  appointments: { en: 'Appointments', es: 'Citas', pt: 'Agendamentos' },
   clientsHint: {
     en: 'Name, phone, notes and rating',
     es: 'Nombre, teléfono, notas y valoración',
@@ -17,7 +16,6 @@ export const exportText = catalogue('export', {
     es: 'Un archivo CSV que se abre en Excel, Numbers o Google Sheets. Gratis en todos los planes.',
     pt: 'Um arquivo CSV que abre no Excel, Numbers ou Google Planilhas. Grátis em todos os planos.',
   },
-  period: { en: 'Period', es: 'Periodo', pt: 'Período' },
   thisMonth: { en: 'This month', es: 'Este mes', pt: 'Este mês' },
   lastMonth: { en: 'Last month', es: 'Mes pasado', pt: 'Mês passado' },
   thisYear: { en: 'This year', es: 'Este año', pt: 'Este ano' },
@@ -36,14 +34,12 @@ export const exportText = catalogue('export', {
   },
   nothing: { en: 'Nothing to export', es: 'Nada que exportar', pt: 'Nada para exportar' },
   writing: { en: 'Writing the file…', es: 'Creando el archivo…', pt: 'Criando o arquivo…' },
-  rating: { en: 'Rating', es: 'Valoración', pt: 'Avaliação' },
   start: { en: 'Start', es: 'Inicio', pt: 'Início' },
   end: { en: 'End', es: 'Fin', pt: 'Fim' },
   status: { en: 'Status', es: 'Estado', pt: 'Situação' },
-  tip: { en: 'Tip', es: 'Propina', pt: 'Gorjeta' },
   notWritten: {
     en: 'The file could not be made. Check that the phone has free space and try again.',
-    es: 'No se ha podido crear el archivo. Comprueba que queda espacio en el teléfono y vuelve a intentarlo.',
+    es: 'No se ha podido crear el archivo. Comprueba que queda espacio en el teléfono e inténtalo de nuevo.',
     pt: 'Não foi possível criar o arquivo. Veja se há espaço no celular e tente de novo.',
   },
 });

@@ -2,11 +2,11 @@ import { catalogue } from '../catalogue';
 
 export const hoursText = catalogue('hours', {
   workingHours: { en: 'Working hours', es: 'Horario', pt: 'Expediente' },
-  wholeShop: { en: 'Whole shop', es: 'Todo el local', pt: 'Toda a equipe' },
+  wholeShop: { en: 'Whole shop', es: 'Toda la barbería', pt: 'Toda a barbearia' },
   ownHours: { en: 'Has their own hours', es: 'Tiene su propio horario', pt: 'Tem horário próprio' },
   followsShop: {
     en: 'Otherwise follows the shop’s.',
-    es: 'Si no, sigue el del local.',
+    es: 'Si no, sigue el de la barbería.',
     pt: 'Senão, segue o da barbearia.',
   },
   open: { en: 'Open', es: 'Abierto', pt: 'Aberto' },
@@ -40,7 +40,7 @@ export const hoursText = catalogue('hours', {
     es: 'Bloquea una hora o unas vacaciones, o abre un día que sueles cerrar.',
     pt: 'Bloqueie uma hora ou as férias, ou abra em um dia em que costuma fechar.',
   },
-  extraOpening: { en: 'Extra opening', es: 'Apertura extra', pt: 'Abertura extra' },
+  extraOpening: { en: 'Extra opening', es: 'Apertura extra', pt: 'Horário extra' },
   firstDay: { en: 'First day', es: 'Primer día', pt: 'Primeiro dia' },
   lastDay: { en: 'Last day', es: 'Último día', pt: 'Último dia' },
   reason: { en: 'Reason (optional)', es: 'Motivo (opcional)', pt: 'Motivo (opcional)' },

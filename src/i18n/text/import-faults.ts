@@ -22,7 +22,7 @@ export const importFaultText = catalogue('importFaults', {
   archive: {
     en: 'This is an Excel workbook or a zip file. Save the sheet as CSV, or unzip the file, and choose that.',
     es: 'Es un libro de Excel o un archivo zip. Guarda la hoja como CSV, o descomprime el archivo, y elige el resultado.',
-    pt: 'É uma pasta do Excel ou um arquivo zip. Salve a planilha como CSV, ou descompacte o arquivo, e escolha o resultado.',
+    pt: 'É um arquivo do Excel ou um zip. Salve a planilha como CSV, ou descompacte o arquivo, e escolha o resultado.',
   },
   backup: {
     en: 'This is a backup. Restore it from Backup, in Settings.',

@@ -44,7 +44,6 @@ export const importText = catalogue('import', {
   alias: { en: 'Name if missing', es: 'Nombre si falta', pt: 'Nome se faltar' },
   dialCode: { en: 'Country code', es: 'Prefijo del país', pt: 'Código do país' },
   areaCode: { en: 'Area code', es: 'Código de área', pt: 'DDD' },
-  rating: { en: 'Rating', es: 'Valoración', pt: 'Avaliação' },
   blocked: { en: 'Blocked', es: 'Bloqueado', pt: 'Bloqueado' },
   skip: { en: 'Leave out', es: 'Omitir', pt: 'Ignorar' },
 
@@ -64,7 +63,7 @@ export const importText = catalogue('import', {
   added: { en: 'Added', es: 'Añadidos', pt: 'Adicionados' },
   duplicatesSkipped: {
     en: 'Skipped as duplicates',
-    es: 'Omitidos por duplicados',
+    es: 'Omitidos por estar duplicados',
     pt: 'Ignorados por duplicidade',
   },
   overLimitSkipped: {
@@ -78,7 +77,6 @@ export const importText = catalogue('import', {
     pt: 'Ignorados por serem inválidos',
   },
   undoing: { en: 'Undoing…', es: 'Deshaciendo…', pt: 'Desfazendo…' },
-  finish: { en: 'Done', es: 'Listo', pt: 'Pronto' },
 
   addNames: {
     en: 'Add new names as clients',
@@ -99,7 +97,6 @@ export const importText = catalogue('import', {
   },
 
   selectAll: { en: 'Select all', es: 'Seleccionar todo', pt: 'Selecionar tudo' },
-  noNumber: { en: 'No phone', es: 'Sin teléfono', pt: 'Sem telefone' },
   chooseContacts: { en: 'Choose contacts', es: 'Elige contactos', pt: 'Escolha os contatos' },
   review: {
     en: ['Continue with {{number}} contact', 'Continue with {{number}} contacts'],
@@ -142,11 +139,6 @@ export const importText = catalogue('import', {
     pt: 'Permita para escolher clientes da sua lista de contatos. Eles nunca saem deste celular.',
   },
   allowAccess: { en: 'Allow access', es: 'Permitir acceso', pt: 'Permitir acesso' },
-  openSettings: {
-    en: 'Open phone settings',
-    es: 'Abrir ajustes del teléfono',
-    pt: 'Abrir ajustes do celular',
-  },
   contactsNotRead: {
     en: 'Your contacts could not be read',
     es: 'No se han podido leer tus contactos',

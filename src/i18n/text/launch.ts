@@ -20,18 +20,18 @@ export const launchText = catalogue('launch', {
   },
   inUseHelp: {
     en: 'It can be open in one place at a time. Close the other tab or window, then try again.',
-    es: 'Solo puede estar abierta en un sitio a la vez. Cierra la otra pestaña o ventana y reinténtalo.',
+    es: 'Solo puede estar abierta en un sitio a la vez. Cierra la otra pestaña o ventana e inténtalo de nuevo.',
     pt: 'Ela só pode ficar aberta em um lugar por vez. Feche a outra aba ou janela e tente de novo.',
   },
   noRoom: { en: 'This phone is full', es: 'El teléfono está lleno', pt: 'O celular está cheio' },
   noRoomHelp: {
     en: 'Your book has not been touched. Free up some space, then try again.',
-    es: 'Tu agenda sigue intacta. Libera espacio y reinténtalo.',
+    es: 'Tu agenda sigue intacta. Libera espacio e inténtalo de nuevo.',
     pt: 'Sua agenda continua intacta. Libere espaço e tente de novo.',
   },
   notOpened: {
     en: 'Your book could not be opened',
-    es: 'No se pudo abrir tu agenda',
+    es: 'No se ha podido abrir tu agenda',
     pt: 'Não foi possível abrir sua agenda',
   },
   damaged: {

@@ -11,7 +11,7 @@ export const mergeText = catalogue('merge', {
   noneLikelyHint: {
     en: 'If someone is in your book under two different names, choose the records yourself.',
     es: 'Si alguien figura con dos nombres distintos, elige tú las fichas.',
-    pt: 'Se alguém aparece com dois nomes diferentes, escolha as fichas você mesmo.',
+    pt: 'Se alguém aparece com dois nomes diferentes, escolha as duas fichas.',
   },
   samePhone: { en: 'Same phone', es: 'Mismo teléfono', pt: 'Mesmo telefone' },
   sameName: { en: 'Same name', es: 'Mismo nombre', pt: 'Mesmo nome' },
@@ -23,8 +23,8 @@ export const mergeText = catalogue('merge', {
   },
   firstRecord: {
     en: 'Choose the first record',
-    es: 'Elige la primera ficha',
-    pt: 'Escolha a primeira ficha',
+    es: 'Elegir la primera ficha',
+    pt: 'Escolher a primeira ficha',
   },
   sameRecord: {
     en: 'That is the same record. Choose another.',

@@ -35,7 +35,6 @@ export const messageText = catalogue('messages', {
     es: ['Avisar al cliente', 'Avisar a los clientes'],
     pt: ['Avisar cliente', 'Avisar clientes'],
   },
-  addPhone: { en: 'Add a phone', es: 'Añadir teléfono', pt: 'Adicionar telefone' },
   phoneNeeded: {
     en: '{{name}} has no number yet. Save one and the chat opens.',
     es: '{{name}} aún no tiene número. Guárdalo y se abrirá el chat.',

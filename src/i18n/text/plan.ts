@@ -50,7 +50,6 @@ export const planText = catalogue('plan', {
     es: '{{feature}}. Gratis: {{free}}. Pro: {{pro}}.',
     pt: '{{feature}}. Grátis: {{free}}. Pro: {{pro}}.',
   },
-  barbers: { en: 'Barbers', es: 'Barberos', pt: 'Barbeiros' },
   youHave: { en: 'You have {{number}}', es: 'Tienes {{number}}', pt: 'Você tem {{number}}' },
   unlimited: { en: 'Unlimited', es: 'Sin límite', pt: 'Sem limite' },
   included: { en: 'Included', es: 'Incluido', pt: 'Incluído' },
@@ -68,7 +67,7 @@ export const planText = catalogue('plan', {
   },
   inBoth: {
     en: 'Both plans have voice booking, reminders, the booking link and QR code, free times, client profiles, metrics and the nightly alert.',
-    es: 'Los dos planes incluyen citas por voz, recordatorios, el enlace y el código QR de reservas, huecos libres, fichas de clientes, métricas y el aviso nocturno.',
+    es: 'Los dos planes incluyen citas por voz, recordatorios, el enlace y el código QR de reservas, horas libres, fichas de clientes, métricas y el aviso nocturno.',
     pt: 'Os dois planos têm agendamento por voz, lembretes, link e QR code de agendamento, horários livres, fichas de clientes, métricas e o aviso noturno.',
   },
 

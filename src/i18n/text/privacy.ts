@@ -1,7 +1,6 @@
 import { catalogue } from '../catalogue';
 
 export const privacyText = catalogue('privacy', {
-  privacy: { en: 'Privacy', es: 'Privacidad', pt: 'Privacidade' },
   promise: {
     en: 'Your book stays on this phone.',
     es: 'Tu agenda se queda en este teléfono.',
@@ -29,7 +28,7 @@ export const privacyText = catalogue('privacy', {
   leavesByHand: {
     en: 'Only what you send yourself: messages, day sheets, spreadsheets and backups. Anyone who has a backup file can read it.',
     es: 'Solo lo que tú envías: mensajes, hojas del día, hojas de cálculo y copias de seguridad. Quien tenga el archivo de una copia puede leerlo.',
-    pt: 'Só o que você mesmo envia: mensagens, folhas do dia, planilhas e backups. Quem tiver um arquivo de backup consegue lê-lo.',
+    pt: 'Só o que você envia: mensagens, resumos do dia, planilhas e backups. Quem tiver um arquivo de backup consegue lê-lo.',
   },
   leavesNever: {
     en: 'Your voice and your contacts are read on the phone, and are never sent anywhere.',

@@ -120,7 +120,7 @@ export const refusalText = catalogue('refusals', {
   },
   diskFull: {
     en: 'Not saved: the phone is out of space. Free some and try again.',
-    es: 'No se ha guardado: el teléfono no tiene espacio. Libera un poco y reinténtalo.',
+    es: 'No se ha guardado: el teléfono no tiene espacio. Libera un poco e inténtalo de nuevo.',
     pt: 'Não foi salvo: o celular está sem espaço. Libere um pouco e tente de novo.',
   },
   notSaved: {

@@ -12,11 +12,8 @@ export const sendText = catalogue('send', {
   late: { en: 'Running late', es: 'Retraso', pt: 'Atraso' },
   cancelled: { en: 'Cancellation', es: 'Cancelación', pt: 'Cancelamento' },
   template: { en: 'Template', es: 'Plantilla', pt: 'Modelo' },
-  noPhone: { en: 'No phone yet', es: 'Sin teléfono', pt: 'Sem telefone' },
   next: { en: 'Up next', es: 'Después', pt: 'A seguir' },
   more: { en: 'and {{number}} more', es: 'y {{number}} más', pt: 'e mais {{number}}' },
-  sendTo: { en: 'Send to {{name}}', es: 'Enviar a {{name}}', pt: 'Enviar para {{name}}' },
-  skip: { en: 'Skip', es: 'Omitir', pt: 'Pular' },
   skipAll: { en: 'Skip all', es: 'Omitir todos', pt: 'Pular todas' },
   skipped: {
     en: ['Message skipped', '{{count}} messages skipped'],
@@ -38,5 +35,4 @@ export const sendText = catalogue('send', {
     es: ['Has escrito a {{count}} cliente.', 'Has escrito a {{count}} clientes.'],
     pt: ['Você escreveu para {{count}} cliente.', 'Você escreveu para {{count}} clientes.'],
   },
-  finish: { en: 'Done', es: 'Listo', pt: 'Pronto' },
 });

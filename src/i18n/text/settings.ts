@@ -1,13 +1,13 @@
 import { catalogue } from '../catalogue';
 
 export const settingsText = catalogue('settings', {
-  shop: { en: 'Shop', es: 'Negocio', pt: 'Barbearia' },
-  shopName: { en: 'Shop name', es: 'Nombre del negocio', pt: 'Nome da barbearia' },
+  shop: { en: 'Shop', es: 'Barbería', pt: 'Barbearia' },
+  shopName: { en: 'Shop name', es: 'Nombre de la barbería', pt: 'Nome da barbearia' },
   ownerPhone: { en: 'Your phone', es: 'Tu teléfono', pt: 'Seu telefone' },
   ownerPhoneHint: {
     en: 'Booking requests from your link come to this number.',
     es: 'Las solicitudes de tu enlace llegan a este número.',
-    pt: 'Os pedidos feitos pelo seu link chegam neste número.',
+    pt: 'Os pedidos feitos pelo seu link chegam a este número.',
   },
   addOwnerPhone: { en: 'Add your phone', es: 'Añade tu teléfono', pt: 'Adicione seu telefone' },
   messages: { en: 'Messages', es: 'Mensajes', pt: 'Mensagens' },
@@ -32,7 +32,6 @@ export const settingsText = catalogue('settings', {
     es: 'Unir clientes duplicados',
     pt: 'Juntar clientes duplicados',
   },
-  privacy: { en: 'Privacy', es: 'Privacidad', pt: 'Privacidade' },
 
   region: { en: 'Language and region', es: 'Idioma y región', pt: 'Idioma e região' },
   language: { en: 'Language', es: 'Idioma', pt: 'Idioma' },
@@ -47,20 +46,14 @@ export const settingsText = catalogue('settings', {
     es: 'Para los teléfonos sin +',
     pt: 'Para telefones sem +',
   },
-  weekStart: { en: 'Week starts on', es: 'La semana empieza el', pt: 'A semana começa em' },
+  weekStart: { en: 'Week starts on', es: 'La semana empieza el', pt: 'Início da semana' },
   clock: { en: 'Clock', es: 'Formato de hora', pt: 'Formato da hora' },
   hours24: { en: '24-hour', es: '24 horas', pt: '24 horas' },
   hours12: { en: '12-hour', es: '12 horas', pt: '12 horas' },
 
   archived: { en: 'Archived', es: 'Archivados', pt: 'Arquivados' },
-  wasArchived: {
-    en: '{{name}} archived. Its appointments stay.',
-    es: 'Archivado: {{name}}. Sus citas se conservan.',
-    pt: 'Arquivado: {{name}}. Os agendamentos continuam.',
-  },
   bringBack: { en: 'Bring back', es: 'Reactivar', pt: 'Reativar' },
 
-  barbers: { en: 'Barbers', es: 'Barberos', pt: 'Barbeiros' },
   addBarber: { en: 'Add a barber', es: 'Añadir un barbero', pt: 'Adicionar barbeiro' },
   colour: { en: 'Colour', es: 'Color', pt: 'Cor' },
   colourNames: {

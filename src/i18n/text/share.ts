@@ -51,7 +51,6 @@ export const shareText = catalogue('share', {
     es: 'Horas libres en {{shop}}',
     pt: 'Horários livres · {{shop}}',
   },
-  days: { en: 'Days', es: 'Días', pt: 'Dias' },
   nextDays: { en: '{{number}} days', es: '{{number}} días', pt: '{{number}} dias' },
   tooManyDays: {
     en: 'Choose at most {{number}} days.',
@@ -68,7 +67,6 @@ export const shareText = catalogue('share', {
     es: 'Para un servicio',
     pt: 'Para um serviço',
   },
-  message: { en: 'Message', es: 'Mensaje', pt: 'Mensagem' },
   outdated: {
     en: 'The free times have changed since you edited them.',
     es: 'Las horas libres han cambiado desde que las editaste.',
@@ -86,8 +84,8 @@ export const shareText = catalogue('share', {
   },
   nextFreeDay: {
     en: 'Next free day: {{date}}',
-    es: 'Próximo día libre: {{date}}',
-    pt: 'Próximo dia livre: {{date}}',
+    es: 'Próximo día con hueco: {{date}}',
+    pt: 'Próximo dia com vaga: {{date}}',
   },
   showThatDay: { en: 'Use that day', es: 'Usar ese día', pt: 'Usar esse dia' },
   nothingAhead: {

@@ -50,7 +50,7 @@ export const voiceText = catalogue('voice', {
     es: 'Son más de {{limit}} caracteres. Deja solo la parte de la cita.',
     pt: 'São mais de {{limit}} caracteres. Deixe só a parte do agendamento.',
   },
-  unmatched: { en: 'Not understood:', es: 'No se entendió:', pt: 'Não entendido:' },
+  unmatched: { en: 'Not understood:', es: 'Sin entender:', pt: 'Não entendido:' },
 
   unavailable: {
     en: 'Voice input not available; type instead',
@@ -70,7 +70,7 @@ export const voiceText = catalogue('voice', {
   },
   downloadFailed: {
     en: 'The language could not be downloaded. Check the connection and try again.',
-    es: 'No se pudo descargar el idioma. Revisa la conexión y vuelve a intentarlo.',
+    es: 'No se ha podido descargar el idioma. Revisa la conexión e inténtalo de nuevo.',
     pt: 'Não foi possível baixar o idioma. Verifique a conexão e tente de novo.',
   },
   denied: {
@@ -81,7 +81,7 @@ export const voiceText = catalogue('voice', {
   openSettings: { en: 'Open settings', es: 'Abrir ajustes', pt: 'Abrir ajustes' },
   silence: {
     en: 'Nothing was heard. Tap Speak and try closer to the phone, or type.',
-    es: 'No se oyó nada. Toca Hablar y acércate al teléfono, o escribe.',
+    es: 'No se ha oído nada. Toca Hablar y acércate al teléfono, o escribe.',
     pt: 'Não deu para ouvir nada. Toque em Falar e chegue mais perto, ou digite.',
   },
   microphone: {
@@ -91,12 +91,12 @@ export const voiceText = catalogue('voice', {
   },
   interrupted: {
     en: 'Listening was interrupted. Tap Speak to start again, or type.',
-    es: 'Se interrumpió la escucha. Toca Hablar para empezar de nuevo, o escribe.',
+    es: 'Se ha interrumpido la escucha. Toca Hablar para empezar de nuevo, o escribe.',
     pt: 'A escuta foi interrompida. Toque em Falar para recomeçar, ou digite.',
   },
   failed: {
     en: 'Speech recognition stopped working. Tap Speak to try again, or type.',
-    es: 'El reconocimiento de voz falló. Toca Hablar para reintentarlo, o escribe.',
+    es: 'El reconocimiento de voz ha fallado. Toca Hablar para reintentarlo, o escribe.',
     pt: 'O reconhecimento de voz falhou. Toque em Falar para tentar de novo, ou digite.',
   },
 

@@ -20,7 +20,6 @@ export const waitlistText = catalogue('waitlist', {
     pt: 'Adicione quem ficou sem horário. Quando abrir uma vaga, a agenda avisa.',
   },
 
-  days: { en: 'Days', es: 'Días', pt: 'Dias' },
   otherDay: { en: 'Other day', es: 'Otro día', pt: 'Outro dia' },
   chooseADay: {
     en: 'Choose a day and part of day that are still ahead.',
@@ -48,7 +47,6 @@ export const waitlistText = catalogue('waitlist', {
   fitsNow: { en: 'Fits now', es: 'Ya tienen hueco', pt: 'Com vaga' },
   stillWaiting: { en: 'Nothing free yet', es: 'Aún sin hueco', pt: 'Ainda sem vaga' },
   message: { en: 'Message', es: 'Escribir', pt: 'Avisar' },
-  messageName: { en: 'Message {{name}}', es: 'Escribir a {{name}}', pt: 'Avisar {{name}}' },
   book: { en: 'Book', es: 'Reservar', pt: 'Agendar' },
   bookName: {
     en: 'Book {{name}}: {{when}}',

@@ -9,7 +9,7 @@ import { useText } from '../../i18n/use-text';
 import { Icon } from '../../ui/icon';
 import { Column, Inline } from '../../ui/layout';
 import { CheckMark } from '../../ui/marks';
-import { Text } from '../../ui/text';
+import { Hint, Text } from '../../ui/text';
 import { space, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useReadAhead } from '../shared/book';
@@ -118,9 +118,7 @@ export const BookingRow = memo(function BookingRow({
           <Text variant="time" tone={tone} struck={struck}>
             {digits}
           </Text>
-          <Text variant="caption" tone="muted">
-            {half || format.time(booking.end)}
-          </Text>
+          <Hint>{half || format.time(booking.end)}</Hint>
         </TimeMargin>
         <View style={[styles.bar, { backgroundColor: struck ? colors.rule : barber?.color }]} />
         <Column grow>
@@ -136,14 +134,14 @@ export const BookingRow = memo(function BookingRow({
               />
             )}
           </Inline>
-          <Text variant="caption" tone="muted">
+          <Hint>
             {dotted(
               overnight && t('fromDayBefore'),
               naming.services(booking.lines),
               (isTeam || !barber?.active) && barber?.name,
               format.money(booking.totalPrice),
             )}
-          </Text>
+          </Hint>
           {(struck || status === 'noshow') && (
             <Inline style={styles.status}>
               <StatusTag status={status} />

@@ -3,13 +3,14 @@ import { useState, type ReactNode } from 'react';
 import { closeDay } from '../../book/appointments';
 import { PAYMENT_METHODS, type Booking } from '../../domain/model';
 import { isUnmarked, takingsOf } from '../../domain/takings';
+import { toggled } from '../../domain/toggled';
 import { agendaText } from '../../i18n/text/agenda';
 import { useText } from '../../i18n/use-text';
 import { Button } from '../../ui/button';
 import { Column, Section } from '../../ui/layout';
 import { CheckRow, Row } from '../../ui/row';
 import { Sheet } from '../../ui/sheet';
-import { Text } from '../../ui/text';
+import { Hint, Text } from '../../ui/text';
 import { useNow } from '../shared/clock';
 import { dotted, useNaming } from '../shared/naming';
 import { METHOD_ICONS } from '../shared/payment-sheet';
@@ -36,14 +37,8 @@ export function CloseDaySheet({ onClose, ...page }: DayProps & { onClose: () => 
     tips > 0 ? t('plusTips', { amount: money(tips) }) : undefined;
 
   async function close(): Promise<void> {
-    if (
-      await write(
-        closeDay,
-        { done, noshow: absent },
-        { done: t('dayClosed', { amount: money(total.revenue) }) },
-      )
-    )
-      onClose();
+    const confirmation = t('dayClosed', { amount: money(total.revenue) });
+    if (await write(closeDay, { done, noshow: absent }, { done: confirmation })) onClose();
   }
 
   const label = dotted(
@@ -58,13 +53,13 @@ export function CloseDaySheet({ onClose, ...page }: DayProps & { onClose: () => 
     >
       <Column inset>
         <Text variant="figure">{money(total.revenue)}</Text>
-        <Text variant="caption" tone="muted">
+        <Hint>
           {dotted(
             naming.date(page.day),
             barberById(page.barberId ?? '')?.name,
             plusTips(total.tips),
           )}
-        </Text>
+        </Hint>
       </Column>
       {[...PAYMENT_METHODS, null].map((method) => {
         const { revenue, tips } = takingsOf(closed, method);
@@ -89,9 +84,7 @@ export function CloseDaySheet({ onClose, ...page }: DayProps & { onClose: () => 
               detail={dotted(time(start), money(totalPrice))}
               value={absent.includes(id) ? t('noshow') : undefined}
               checked={absent.includes(id)}
-              onChange={(checked) =>
-                setAbsent(checked ? [...absent, id] : absent.filter((other) => other !== id))
-              }
+              onChange={() => setAbsent(toggled(absent, id))}
             />
           ))}
         </Section>

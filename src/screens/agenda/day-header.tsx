@@ -9,7 +9,7 @@ import { useText } from '../../i18n/use-text';
 import { IconButton } from '../../ui/button';
 import { Icon } from '../../ui/icon';
 import { Column, Inline } from '../../ui/layout';
-import { Text } from '../../ui/text';
+import { Hint, Text } from '../../ui/text';
 import { space } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useSetAgendaDay } from '../shared/agenda-day';
@@ -44,13 +44,13 @@ export function DayHeader({ day, barberId }: DayProps): ReactNode {
         <IconButton icon={ChevronLeft} label={t('previousDay')} onPress={() => setDay(day - 1)} />
         <IconButton icon={ChevronRight} label={t('nextDay')} onPress={() => setDay(day + 1)} />
       </Inline>
-      <Text variant="caption" tone="muted" aria-live="polite" style={styles.summary}>
+      <Hint aria-live="polite" style={styles.summary}>
         {dotted(
           naming.nearDay(day),
           count !== undefined && t('appointmentCount', { count }),
           revenue > 0 && t('takenSoFar', { amount: format.money(revenue) }),
         )}
-      </Text>
+      </Hint>
     </Column>
   );
 }

@@ -9,7 +9,7 @@ import { agendaText } from '../../i18n/text/agenda';
 import { useText } from '../../i18n/use-text';
 import { Icon, type Glyph } from '../../ui/icon';
 import { Dot } from '../../ui/marks';
-import { Text } from '../../ui/text';
+import { Hint, Text } from '../../ui/text';
 import { space, useColors } from '../../ui/theme';
 import { Touchable, type Action } from '../../ui/touchable';
 import { editException } from '../shared/exception-sheet';
@@ -50,9 +50,9 @@ function QuietRow({
           {time}
         </Text>
       </TimeMargin>
-      <Text variant="caption" tone="muted" grow style={styles.text}>
+      <Hint grow style={styles.text}>
         {text}
-      </Text>
+      </Hint>
       <Icon glyph={icon} tone={shaded ? 'muted' : 'accent'} size={20} />
     </Touchable>
   );

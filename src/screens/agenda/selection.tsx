@@ -1,5 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { useCallback, useState, type ReactNode } from 'react';
+import { toggled } from '../../domain/toggled';
 import { agendaText } from '../../i18n/text/agenda';
 import { useText } from '../../i18n/use-text';
 import { ask, confirm } from '../../ui/ask';
@@ -35,9 +36,7 @@ export function useSelection(page: string): Selection {
   const toggle = useCallback(
     (id: string) => {
       haptics.play('picked');
-      setSelected(
-        (ids) => new Set(ids.has(id) ? [...ids].filter((other) => other !== id) : [...ids, id]),
-      );
+      setSelected((ids) => new Set(toggled([...ids], id)));
     },
     [haptics],
   );
@@ -60,13 +59,11 @@ export function SelectionBar({
 
   async function reschedule(): Promise<void> {
     const [first, ...rest] = chosen;
-    if (
-      first &&
-      (await ask<boolean>((answer) => (
-        <RescheduleSheet bookings={[first, ...rest]} onClose={answer} />
-      )))
-    )
-      stop();
+    if (!first) return;
+    const moved = await ask<boolean>((answer) => (
+      <RescheduleSheet bookings={[first, ...rest]} onClose={answer} />
+    ));
+    if (moved) stop();
   }
 
   async function cancel(): Promise<void> {

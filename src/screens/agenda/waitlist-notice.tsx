@@ -11,7 +11,9 @@ import { Column, Inline } from '../../ui/layout';
 import { Notice } from '../../ui/states';
 import { space } from '../../ui/theme';
 import { useBook } from '../shared/book';
-import { bookOffer, useOfferLabel } from '../shared/offers';
+import { useNaming } from '../shared/naming';
+import { bookOffer } from '../shared/offers';
+import { silently } from '../shared/patience';
 import { useMessageWaiting, useWaitlist } from '../shared/waiting';
 import { useWrite } from '../shared/write';
 
@@ -22,8 +24,7 @@ export function WaitlistNotice(): ReactNode {
   const [first, ...others] = waitlist.filter(({ isNews }) => isNews);
   const outdated = waitlist.some((entry) => entry.outdated);
   useEffect(() => {
-    // A failure here loses nothing that the owner entered, so it is not worth a message.
-    if (outdated) book.write(markOpeningsSeen, []).catch(() => undefined);
+    if (outdated) silently(book.write(markOpeningsSeen, []));
   }, [book, outdated]);
   return first && <News first={first} others={others} />;
 }
@@ -32,14 +33,15 @@ function News({ first, others }: { first: Waiting; others: Waiting[] }): ReactNo
   const t = useText(waitlistText);
   const write = useWrite();
   const message = useMessageWaiting();
-  const offerLabel = useOfferLabel();
+  const naming = useNaming();
   const [offer] = first.offers;
   if (!offer) return null;
   const entryIds = [first, ...others].map((entry) => entry.id);
   const { id, name } = first.client;
+  const when = naming.dayAndTime(offer.start);
   return (
     <Column inset role="status" style={{ paddingBottom: space.sm }}>
-      <Notice icon={ListOrdered} text={t('nowFits', { name, when: offerLabel(offer) })}>
+      <Notice icon={ListOrdered} text={t('nowFits', { name, when })}>
         <Inline gap="none" style={{ marginVertical: -space.xs, marginRight: -space.sm }}>
           <Column grow>
             <ChipWrap>
@@ -50,7 +52,7 @@ function News({ first, others }: { first: Waiting; others: Waiting[] }): ReactNo
               />
               <Chip
                 label={t('book')}
-                spoken={t('bookName', { name, when: offerLabel(offer) })}
+                spoken={t('bookName', { name, when })}
                 onPress={() => bookOffer(offer, id, first.serviceIds)}
               />
               {others.length > 0 && (

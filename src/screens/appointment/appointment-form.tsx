@@ -14,7 +14,7 @@ import { Button, IconButton } from '../../ui/button';
 import { Field, FieldError } from '../../ui/field';
 import { Column, Inline, Section } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
-import { Text } from '../../ui/text';
+import { Hint, Text } from '../../ui/text';
 import { BarberChoice } from '../shared/barber-choice';
 import { useBook } from '../shared/book';
 import { usePlacement } from '../shared/booking';
@@ -116,9 +116,7 @@ export function AppointmentForm({ title, initial, saved, onSave }: FormProps): R
       <Inline gap="lg">
         <Column style={{ flexShrink: 1 }}>
           <Text variant="time">{format.span(placement)}</Text>
-          <Text variant="caption" tone="muted">
-            {`${t('total')} ${format.money(totalPrice(values.lines))}`}
-          </Text>
+          <Hint>{`${t('total')} ${format.money(totalPrice(values.lines))}`}</Hint>
         </Column>
         <Button grow kind="primary" label={t('save')} onPress={editor.submit} />
       </Inline>

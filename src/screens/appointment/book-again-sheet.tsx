@@ -10,12 +10,12 @@ import { Button } from '../../ui/button';
 import { Column, Section } from '../../ui/layout';
 import { Sheet } from '../../ui/sheet';
 import { Stepper } from '../../ui/stepper';
-import { Text } from '../../ui/text';
+import { Hint } from '../../ui/text';
 import { useRead } from '../shared/book';
 import { useBookOnce, usePlacement } from '../shared/booking';
 import { useToday } from '../shared/clock';
 import { dotted, useNaming } from '../shared/naming';
-import { useFormat, useShop } from '../shared/shop';
+import { useShop } from '../shared/shop';
 import { startAfter, When } from '../shared/when';
 
 const WEEK = 7 * DAY;
@@ -31,7 +31,6 @@ export function BookAgainSheet({
 }): ReactNode {
   const t = useText(bookingText);
   const today = useToday();
-  const format = useFormat();
   const naming = useNaming();
   const place = usePlacement();
   const bookOnce = useBookOnce();
@@ -63,7 +62,7 @@ export function BookAgainSheet({
       footer={
         <Button
           kind="primary"
-          label={t('bookOn', { when: `${naming.date(dayOf(start))}, ${format.time(start)}` })}
+          label={t('bookOn', { when: naming.dateAndTime(start) })}
           onPress={save}
         />
       }
@@ -77,9 +76,9 @@ export function BookAgainSheet({
           max={104}
           onChange={(next) => setChosen(start + (next - weeks) * WEEK)}
         />
-        <Text variant="caption" tone="muted" center>
+        <Hint center>
           {dotted(naming.services(lines), isTeam && barber.name, onRhythm && t('usualRhythm'))}
-        </Text>
+        </Hint>
       </Column>
       <Section>
         <When

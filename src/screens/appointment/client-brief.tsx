@@ -6,7 +6,7 @@ import { bookingText } from '../../i18n/text/booking';
 import { useText } from '../../i18n/use-text';
 import { Column, Inline } from '../../ui/layout';
 import { Tag } from '../../ui/marks';
-import { Text } from '../../ui/text';
+import { Hint, Text } from '../../ui/text';
 import { useRead } from '../shared/book';
 import { useNaming } from '../shared/naming';
 import { RatingTag } from '../shared/rating-tag';
@@ -26,9 +26,7 @@ export function ClientBrief({ client }: { client: ClientSummary }): ReactNode {
           <Tag warning icon={STATUS_ICONS.noshow} label={t('noShowCount', { count: noShows })} />
         )}
         {lastVisit !== null && (
-          <Text variant="caption" tone="muted">
-            {t('lastVisit', { date: naming.date(dayOf(lastVisit)) })}
-          </Text>
+          <Hint>{t('lastVisit', { date: naming.date(dayOf(lastVisit)) })}</Hint>
         )}
       </Inline>
       {notes !== '' && (

@@ -8,7 +8,7 @@ import { IconButton } from '../../ui/button';
 import { Chip, ChipStrip } from '../../ui/chip';
 import { Field, SearchField } from '../../ui/field';
 import { Column, Inline } from '../../ui/layout';
-import { Text } from '../../ui/text';
+import { Hint, Text } from '../../ui/text';
 import { space, TARGET } from '../../ui/theme';
 import { useRead } from '../shared/book';
 import { ClientMatches } from '../shared/client-search';
@@ -32,9 +32,7 @@ function Regulars({ near, onPick }: Pick<ClientFieldProps, 'near' | 'onPick'>): 
   return (
     <Column style={{ minHeight: TARGET, justifyContent: 'center' }}>
       {regulars?.length === 0 ? (
-        <Text variant="caption" tone="muted" style={{ paddingHorizontal: space.lg }}>
-          {t('orWalkIn')}
-        </Text>
+        <Hint style={{ paddingHorizontal: space.lg }}>{t('orWalkIn')}</Hint>
       ) : (
         <ChipStrip>
           {regulars?.map((client) => (

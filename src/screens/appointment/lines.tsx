@@ -13,9 +13,9 @@ import { Chip } from '../../ui/chip';
 import { Column, Section } from '../../ui/layout';
 import { Row } from '../../ui/row';
 import { Sheet } from '../../ui/sheet';
-import { Text } from '../../ui/text';
-import { FormSheet, useEditor } from '../shared/form';
+import { Hint } from '../../ui/text';
 import { DurationAndPrice } from '../shared/duration-and-price';
+import { FormSheet, useEditor } from '../shared/form';
 import { ServiceChips } from '../shared/service-chips';
 import { ServiceRow } from '../shared/service-row';
 import { useFormat, useShop } from '../shared/shop';
@@ -60,9 +60,7 @@ function LineSheet({ line, ...sheet }: InSheet & { line: Line }): ReactNode {
       extra={<Button label={t('remove')} onPress={() => replaceWith()} />}
     >
       <DurationAndPrice editor={editor} />
-      <Text variant="caption" tone="muted">
-        {t('thisOneOnly')}
-      </Text>
+      <Hint>{t('thisOneOnly')}</Hint>
     </FormSheet>
   );
 }

@@ -6,10 +6,9 @@ import { wallAt } from '../../domain/zone';
 import { backupText } from '../../i18n/text/backup';
 import { useText } from '../../i18n/use-text';
 import { Button } from '../../ui/button';
-import { Hint } from '../../ui/hint';
 import { Column, Inline, Rule } from '../../ui/layout';
 import { Sheet } from '../../ui/sheet';
-import { Text } from '../../ui/text';
+import { Hint, Text } from '../../ui/text';
 import { usePorts } from '../shared/ports';
 import { useFormat } from '../shared/shop';
 

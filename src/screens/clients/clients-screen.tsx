@@ -1,4 +1,4 @@
-import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
+import type { LegendListRef } from '@legendapp/list/react-native';
 import { router } from 'expo-router';
 import BookUser from 'lucide-react-native/icons/book-user';
 import Plus from 'lucide-react-native/icons/plus';
@@ -14,7 +14,8 @@ import { openSheet } from '../../ui/ask';
 import { Button, IconButton } from '../../ui/button';
 import { SearchField } from '../../ui/field';
 import { Column } from '../../ui/layout';
-import { FLOATING_CLEARANCE, Screen } from '../../ui/screen';
+import { List } from '../../ui/list';
+import { Screen } from '../../ui/screen';
 import { Empty } from '../../ui/states';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
@@ -53,28 +54,21 @@ function Directory(): ReactNode {
         />
       </Column>
       {clients && (
-        <LegendList
+        <List
           ref={list}
           data={clients}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <ClientRow client={item} onPress={() => openClient(item.id)} />}
-          recycleItems
-          estimatedItemSize={59}
-          drawDistance={120}
-          maintainVisibleContentPosition={false}
           onEndReached={() =>
             clients.length === query.limit && setQuery({ ...query, limit: query.limit * 3 })
           }
           onEndReachedThreshold={1}
-          keyboardShouldPersistTaps="handled"
           ListHeaderComponent={name === '' ? <DueBackRow /> : null}
           ListEmptyComponent={
             <Empty icon={Search} title={t('nothingFound')}>
               <Button label={t('addAsClient', { name })} onPress={() => addClient(name)} />
             </Empty>
           }
-          style={{ flex: 1 }}
-          contentContainerStyle={{ paddingBottom: FLOATING_CLEARANCE }}
         />
       )}
     </>

@@ -7,10 +7,10 @@ import { bookingText } from '../../i18n/text/booking';
 import { clientText } from '../../i18n/text/clients';
 import { useText } from '../../i18n/use-text';
 import { openSheet } from '../../ui/ask';
-import { Choice } from '../../ui/chip';
+import { ChoiceSection } from '../../ui/chip';
 import { Column, Inline, Section } from '../../ui/layout';
 import { Row } from '../../ui/row';
-import { Text } from '../../ui/text';
+import { Hint, Text } from '../../ui/text';
 import { useCountry } from '../shared/country';
 import { useFormat } from '../shared/shop';
 import { useWrite } from '../shared/write';
@@ -20,9 +20,7 @@ function Figure({ label, value }: { label: string; value: string }): ReactNode {
   return (
     <Column accessible role="group" aria-label={`${label}: ${value}`}>
       <Text variant="heading">{value}</Text>
-      <Text variant="caption" tone="muted">
-        {label}
-      </Text>
+      <Hint>{label}</Hint>
     </Column>
   );
 }
@@ -53,14 +51,12 @@ export function ProfileHead({ client }: { client: Profile }): ReactNode {
           )}
         </Inline>
       </Section>
-      <Section title={t('rating')} inset>
-        <Choice
-          label={t('rating')}
-          options={ratings}
-          value={client.rating}
-          onChange={(rating) => write(editClient, { id: client.id, rating }, { done: t('saved') })}
-        />
-      </Section>
+      <ChoiceSection
+        label={t('rating')}
+        options={ratings}
+        value={client.rating}
+        onChange={(rating) => write(editClient, { id: client.id, rating }, { done: t('saved') })}
+      />
       <Row
         icon={NotebookPen}
         title={client.notes || addNote}

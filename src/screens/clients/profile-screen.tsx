@@ -1,4 +1,3 @@
-import { LegendList } from '@legendapp/list/react-native';
 import { router, useLocalSearchParams } from 'expo-router';
 import Merge from 'lucide-react-native/icons/merge';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -9,18 +8,18 @@ import { deleteClient } from '../../book/clients';
 import { readProfile, type Profile } from '../../book/habits';
 import { clientHistory } from '../../book/history';
 import type { Booking } from '../../domain/model';
-import { dayOf } from '../../domain/time';
 import { clientText } from '../../i18n/text/clients';
 import { useText } from '../../i18n/use-text';
 import { choose, openSheet } from '../../ui/ask';
 import { Button, IconButton } from '../../ui/button';
 import { Column, Inline, Section } from '../../ui/layout';
+import { List } from '../../ui/list';
 import { Row } from '../../ui/row';
 import { goBack, Screen } from '../../ui/screen';
 import { Empty } from '../../ui/states';
 import { useRead } from '../shared/book';
-import { useReachOut } from '../shared/reach-out';
 import { dotted, useNaming } from '../shared/naming';
+import { useReachOut } from '../shared/reach-out';
 import { openAppointment, openNewAppointment } from '../shared/routes';
 import { useFormat, useShop } from '../shared/shop';
 import { StatusTag } from '../shared/status-tag';
@@ -40,7 +39,7 @@ function VisitRow({
   const { isTeam, barberById } = useShop();
   return (
     <Row
-      title={`${naming.day(dayOf(start))}, ${format.time(start)}`}
+      title={naming.dayAndTime(start)}
       detail={dotted(
         naming.services(lines),
         isTeam && barberById(barberId)?.name,
@@ -148,16 +147,12 @@ function ClientProfile({ id }: { id: string }): ReactNode {
       actions={<RecordActions client={client} comingCount={coming.length} />}
       footer={footer}
     >
-      <LegendList
+      <List
         data={past}
         keyExtractor={(booking) => booking.id}
         renderItem={({ item }) => <VisitRow booking={item} />}
-        recycleItems
-        estimatedItemSize={59}
-        drawDistance={120}
         onEndReached={() => past.length === limit && setLimit(limit * 3)}
         ListHeaderComponent={head}
-        style={{ flex: 1 }}
       />
     </Screen>
   );

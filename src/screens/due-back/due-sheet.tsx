@@ -6,15 +6,15 @@ import { useText } from '../../i18n/use-text';
 import { Button } from '../../ui/button';
 import { Chip, ChipWrap } from '../../ui/chip';
 import { Labelled } from '../../ui/field';
-import { Hint } from '../../ui/hint';
 import { Column, Inline } from '../../ui/layout';
 import { Sheet } from '../../ui/sheet';
+import { Hint } from '../../ui/text';
 import type { Action } from '../../ui/touchable';
 import { useRead } from '../shared/book';
 import { Bubble } from '../shared/bubble';
 import { useToday } from '../shared/clock';
 import { useNaming } from '../shared/naming';
-import { bookOffer, useOfferLabel } from '../shared/offers';
+import { bookOffer } from '../shared/offers';
 import { openClient } from '../shared/routes';
 import { useFormat } from '../shared/shop';
 import { useWrite } from '../shared/write';
@@ -35,7 +35,6 @@ export function DueSheet({ due, onInvite, onClose }: DueSheetProps): ReactNode {
   const format = useFormat();
   const naming = useNaming();
   const roughly = useRoughSpan();
-  const offerLabel = useOfferLabel();
   const invitationText = useInvitationText();
   const { id, name } = due.client;
   const invitation = useRead(readInvitation, id, { follows: 'clock' });
@@ -69,8 +68,8 @@ export function DueSheet({ due, onInvite, onClose }: DueSheetProps): ReactNode {
               {invitation.slots.map((slot) => (
                 <Chip
                   key={slot.start}
-                  label={offerLabel(slot)}
-                  spoken={`${t('orBook')}: ${offerLabel(slot)}`}
+                  label={naming.dayAndTime(slot.start)}
+                  spoken={`${t('orBook')}: ${naming.dayAndTime(slot.start)}`}
                   onPress={closeAnd(() => bookOffer(slot, id, serviceIds))}
                 />
               ))}

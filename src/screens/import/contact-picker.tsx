@@ -82,7 +82,7 @@ export function ContactPicker({ entries, selected, onChange }: ContactPickerProp
         renderItem={({ item }) => (
           <CheckRow
             title={item.name || t('unnamed')}
-            detail={reachable(item.phones)[0]?.number ?? t('noNumber')}
+            detail={reachable(item.phones)[0]?.number ?? t('noPhone')}
             checked={selected.has(item.contactRef)}
             onChange={(checked) => select([item], checked)}
           />

@@ -3,7 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useMemo, useState, type ReactNode } from 'react';
 import type { Written } from '../../book/book';
 import { OUTCOMES, tally, type Outcome, type Tally } from '../../domain/import/outcomes';
-import type { Step } from '../../domain/progress';
+import type { Pace } from '../../domain/progress';
 import { asLines } from '../../domain/text';
 import { importText } from '../../i18n/text/import';
 import { useText } from '../../i18n/use-text';
@@ -37,7 +37,7 @@ interface PreviewProps<Item> {
   /** One for each item. */
   outcomes: readonly Outcome[];
   describe: (item: Item) => Described;
-  save: (pace: Step) => Promise<Written<Tally>>;
+  save: (pace: Pace) => Promise<Written<Tally>>;
   /** Rows that say where the records come from, and how to read them. */
   children: ReactNode;
 }

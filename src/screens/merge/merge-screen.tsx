@@ -89,7 +89,7 @@ export function MergeScreen(): ReactNode {
           data={twins}
           keyExtractor={({ pair }) => pair[1].id}
           renderItem={({ item }) => row(item)}
-          ListHeaderComponent={<Section title={t('likely')}>{null}</Section>}
+          ListHeaderComponent={<Section title={t('likely')} />}
         />
       )}
     </Screen>

@@ -5,7 +5,7 @@ import { MAX_LENGTH } from '../../domain/schemas';
 import { mergeText } from '../../i18n/text/merge';
 import { useText } from '../../i18n/use-text';
 import { Button } from '../../ui/button';
-import { ChoiceSection } from '../../ui/choice-section';
+import { ChoiceSection } from '../../ui/chip';
 import { Section } from '../../ui/layout';
 import { Row } from '../../ui/row';
 import { Sheet } from '../../ui/sheet';

@@ -68,7 +68,7 @@ export function SendScreen(): ReactNode {
   const [total, setTotal] = useState(0);
   const [sent, setSent] = useState(0);
 
-  if (!queue || !wordings) return <Screen title={t('title')}>{null}</Screen>;
+  if (!queue || !wordings) return <Screen title={t('title')} />;
   if (queue.length > total) setTotal(queue.length);
   const current = queue.find(({ booking }) => booking.id === pickedId) ?? queue[0];
   const rest = queue.filter((message) => message !== current);

@@ -2,43 +2,16 @@ import type { ReactNode } from 'react';
 import type { Operation } from '../../book/tx';
 import { settingsText } from '../../i18n/text/settings';
 import { useText } from '../../i18n/use-text';
-import { Button } from '../../ui/button';
 import { Section } from '../../ui/layout';
 import { Row } from '../../ui/row';
 import { useWrite } from '../shared/write';
 
-interface Archivable {
-  id: string;
-  name: string;
-  active: boolean;
-}
-
-type Fate = 'archived' | 'deleted';
-
-interface RemoveButtonProps {
-  record: Archivable;
-  remove: Operation<string, Fate>;
-  onRemoved: () => void;
-}
-
-export function RemoveButton({ record, remove, onRemoved }: RemoveButtonProps): ReactNode {
-  const t = useText(settingsText);
-  const write = useWrite();
-  const done = (fate: Fate): string =>
-    fate === 'archived' ? t('wasArchived', record) : t('removed');
-  async function press(): Promise<void> {
-    if (await write(remove, record.id, { done })) onRemoved();
-  }
-  return <Button label={t('remove')} onPress={press} />;
-}
-
-export function Archived({
-  records,
-  reactivate,
-}: {
-  records: readonly Archivable[];
+interface ArchivedProps {
+  records: readonly { id: string; name: string; active: boolean }[];
   reactivate: Operation<string, void>;
-}): ReactNode {
+}
+
+export function Archived({ records, reactivate }: ArchivedProps): ReactNode {
   const t = useText(settingsText);
   const write = useWrite();
   const archived = records.filter(({ active }) => !active);

@@ -15,9 +15,9 @@ import { Touchable } from '../../ui/touchable';
 import { useCountry } from '../shared/country';
 import { FormSheet, useEditor } from '../shared/form';
 import { PhoneField } from '../shared/phone-field';
+import { RemoveButton } from '../shared/remove-button';
 import { useFormat, useShop } from '../shared/shop';
 import { useWrite } from '../shared/write';
-import { RemoveButton } from './archive';
 
 function Swatches({
   value,
@@ -100,7 +100,7 @@ export function BarberEditor({
       onClose={onClose}
       extra={
         barber &&
-        isTeam && <RemoveButton record={barber} remove={removeBarber} onRemoved={onClose} />
+        isTeam && <RemoveButton id={barber.id} remove={removeBarber} onRemoved={onClose} />
       }
     >
       <Field

@@ -8,13 +8,13 @@ import { settingsText } from '../../i18n/text/settings';
 import { useText } from '../../i18n/use-text';
 import { Chip, ChipWrap } from '../../ui/chip';
 import { Field } from '../../ui/field';
-import { Hint } from '../../ui/hint';
 import { SideBySide } from '../../ui/layout';
+import { Hint } from '../../ui/text';
 import { DurationAndPrice } from '../shared/duration-and-price';
 import { FormSheet, useEditor } from '../shared/form';
+import { RemoveButton } from '../shared/remove-button';
 import { useFormat } from '../shared/shop';
 import { useWrite } from '../shared/write';
-import { RemoveButton } from './archive';
 
 export function ServiceEditor({
   service,
@@ -56,9 +56,7 @@ export function ServiceEditor({
       title={service?.name ?? t('newService')}
       editor={editor}
       onClose={onClose}
-      extra={
-        service && <RemoveButton record={service} remove={removeService} onRemoved={onClose} />
-      }
+      extra={service && <RemoveButton id={service.id} remove={removeService} onRemoved={onClose} />}
     >
       <Field label={t('name')} autoFocus={!service} {...editor.field('name')} />
       <DurationAndPrice editor={editor} />

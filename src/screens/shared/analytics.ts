@@ -2,6 +2,7 @@ import { useCallback } from 'react';
 import { queueUsage } from '../../book/usage';
 import type { UsageEvent } from '../../domain/usage';
 import { useBook } from './book';
+import { silently } from './patience';
 import { usePorts } from './ports';
 
 // The book serves one call at a time, so an event waits until the screen has read what it needs.
@@ -13,7 +14,7 @@ export function useTrack(): (event: UsageEvent) => void {
   return useCallback(
     (event) => {
       if (!analytics) return;
-      setTimeout(() => book.write(queueUsage, event).catch(() => undefined), OUT_OF_THE_WAY_MS);
+      setTimeout(() => silently(book.write(queueUsage, event)), OUT_OF_THE_WAY_MS);
     },
     [book, analytics],
   );

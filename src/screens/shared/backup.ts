@@ -1,11 +1,10 @@
 import { router } from 'expo-router';
 import { readExportStatus, type ExportStatus } from '../../book/backup/last-export';
-import { dayOf, type Instant } from '../../domain/time';
+import type { Instant } from '../../domain/time';
 import { wallAt } from '../../domain/zone';
 import { useRead } from './book';
 import { useNaming } from './naming';
 import { usePorts } from './ports';
-import { useFormat } from './shop';
 
 export const openBackup = (): void => router.navigate('/settings/backup');
 
@@ -16,9 +15,5 @@ export const useExportStatus = (): ExportStatus | undefined =>
 export function useMoment(): (instant: Instant) => string {
   const { system } = usePorts();
   const naming = useNaming();
-  const format = useFormat();
-  return (instant) => {
-    const wall = wallAt(instant, system.zone());
-    return `${naming.day(dayOf(wall))}, ${format.time(wall)}`;
-  };
+  return (instant) => naming.dayAndTime(wallAt(instant, system.zone()));
 }

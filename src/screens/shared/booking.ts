@@ -59,28 +59,17 @@ export function useBookOnce(): (
     const repeated = repeat && repeatStarts(draft.start, repeat, today);
     // A repeat that cannot be is left for the command to refuse.
     const starts = typeof repeated === 'string' ? [] : (repeated ?? [draft.start]);
-    if (
-      !(await checkClashes(
-        starts.map((start) => place({ ...draft, id, start })),
-        { instead },
-      ))
-    )
-      return false;
+    const placements = starts.map((start) => place({ ...draft, id, start }));
+    if (!(await checkClashes(placements, { instead }))) return false;
 
-    const day = dayOf(draft.start);
-    const time =
-      day === today ? format.time(draft.start) : `${naming.date(day)}, ${format.time(draft.start)}`;
+    const { start } = draft;
+    const time = dayOf(start) === today ? format.time(start) : naming.dateAndTime(start);
+    const done = repeat
+      ? t('bookedMany', { count: starts.length })
+      : t('bookedFor', { client: name, time });
     const saved = repeat
-      ? await write(
-          bookSeries,
-          { ...draft, id, repeat },
-          { done: t('bookedMany', { count: starts.length }) },
-        )
-      : await write(
-          bookAppointment,
-          { ...draft, id },
-          { done: t('bookedFor', { client: name, time }) },
-        );
+      ? await write(bookSeries, { ...draft, id, repeat }, { done })
+      : await write(bookAppointment, { ...draft, id }, { done });
     if (saved) track({ name: 'appointment_created', count: starts.length });
     return saved !== null;
   };

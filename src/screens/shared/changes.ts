@@ -88,13 +88,8 @@ export function useChanges(): Changes {
           ? `${naming.client(first.client)}: ${t(status)}`
           : t('markedMany', { count: bookings.length, status: t(status) });
       const next = status === 'cancelled' ? tellClients('cancelled', marked('booked')) : offer;
-      return (
-        (await write(
-          setStatus,
-          { ids: bookings.map(({ id }) => id), status },
-          { done, offer: next },
-        )) !== null
-      );
+      const ids = bookings.map(({ id }) => id);
+      return (await write(setStatus, { ids, status }, { done, offer: next })) !== null;
     },
 
     async scope(booking) {

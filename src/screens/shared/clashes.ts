@@ -1,7 +1,6 @@
 import { outsideHours } from '../../book/availability';
 import { findClashes, type Clash } from '../../book/clashes';
 import type { Placement } from '../../domain/busy';
-import { dayOf } from '../../domain/time';
 import { pickerText } from '../../i18n/text/pickers';
 import { useText } from '../../i18n/use-text';
 import { choose } from '../../ui/ask';
@@ -35,7 +34,6 @@ export function useClashCheck(): (
   const t = useText(pickerText);
   const book = useBook();
   const naming = useNaming();
-  const format = useFormat();
   const sentence = useClashSentence();
   const reportFailure = useReportFailure();
 
@@ -50,7 +48,7 @@ export function useClashCheck(): (
     const [clashes, closed] = found;
     if (clashes.length + closed.length === 0) return true;
     const which = ({ start }: Placement): string =>
-      several ? `${naming.date(dayOf(start))}, ${format.time(start)}: ` : '';
+      several ? `${naming.dateAndTime(start)}: ` : '';
     const answer = await choose({
       title: t(closed.length > 0 ? 'beforeSaving' : 'clashTitle'),
       lines: [

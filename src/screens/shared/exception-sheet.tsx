@@ -8,7 +8,6 @@ import { at, dayOf, timeOf, type Day } from '../../domain/time';
 import { hoursText } from '../../i18n/text/hours';
 import { useText } from '../../i18n/use-text';
 import { openSheet } from '../../ui/ask';
-import { Button } from '../../ui/button';
 import { ChipWrap } from '../../ui/chip';
 import { Field, FieldError, Labelled } from '../../ui/field';
 import { Notice } from '../../ui/states';
@@ -16,6 +15,7 @@ import { BarberChips } from './barber-choice';
 import { useRead } from './book';
 import { DateChip } from './date-picker';
 import { FormSheet, useEditor } from './form';
+import { RemoveButton } from './remove-button';
 import { TimeChip } from './time-picker';
 import { useWrite } from './write';
 
@@ -50,16 +50,14 @@ function ExceptionSheet({
       overlaps(booking, { start, end }),
   );
 
-  async function remove(own: string): Promise<void> {
-    if (await write(removeException, own, { done: t('removed') })) onClose();
-  }
-
   return (
     <FormSheet
       title={t(kind === 'off' ? 'timeOff' : 'extraOpening')}
       editor={editor}
       onClose={onClose}
-      extra={id !== undefined && <Button label={t('remove')} onPress={() => remove(id)} />}
+      extra={
+        id !== undefined && <RemoveButton id={id} remove={removeException} onRemoved={onClose} />
+      }
     >
       <BarberChips
         nobodyLabel={t('wholeShop')}

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import type { Booking, Line } from '../../domain/model';
-import { partsOf, type Day } from '../../domain/time';
+import { dayOf, partsOf, type Day, type WallTime } from '../../domain/time';
 import { capitalised } from '../../i18n/format';
 import { useText } from '../../i18n/use-text';
 import { useToday } from './clock';
@@ -16,6 +16,10 @@ interface Naming {
   nearDay(day: Day): string | undefined;
   /** The near day's word, or else the date. */
   day(day: Day): string;
+  /** "Thu 14 Jan, 10:00" */
+  dateAndTime(moment: WallTime): string;
+  /** "Tomorrow, 10:00" */
+  dayAndTime(moment: WallTime): string;
 }
 
 const NEAR_DAYS = ['yesterday', 'today', 'tomorrow'] as const;
@@ -33,12 +37,15 @@ export function useNaming(): Naming {
       const key = NEAR_DAYS[day - today + 1];
       return key && t(key);
     };
+    const day: Naming['day'] = (own) => nearDay(own) ?? date(own);
     return {
       client: (client) => (client?.deleted ? t('deletedClient') : (client?.name ?? t('walkIn'))),
       services: (lines) => lines.map(({ name }) => name).join(' + ') || t('noService'),
       date,
       nearDay,
-      day: (day) => nearDay(day) ?? date(day),
+      day,
+      dateAndTime: (moment) => `${date(dayOf(moment))}, ${format.time(moment)}`,
+      dayAndTime: (moment) => `${day(dayOf(moment))}, ${format.time(moment)}`,
     };
   }, [t, format, today]);
 }

@@ -2,16 +2,8 @@ import { dayOf, timeOf } from '../../domain/time';
 import type { Offer } from '../../domain/waitlist';
 import { freeTimesText } from '../../i18n/free-times';
 import { useToday } from './clock';
-import { useNaming } from './naming';
 import { openNewAppointment } from './routes';
 import { useFormat } from './shop';
-
-/** "Tomorrow, 10:00", for the owner. */
-export function useOfferLabel(): (offer: Offer) => string {
-  const naming = useNaming();
-  const format = useFormat();
-  return ({ start }) => `${naming.day(dayOf(start))}, ${format.time(start)}`;
-}
 
 /** The times as a client reads them in a message. */
 export function useOffersText(): (offers: readonly Offer[]) => string {

@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
-import { paced, type Step } from '../../domain/progress';
+import { paced, type Pace } from '../../domain/progress';
 
-export type RunPaced = <Output>(job: (pace: Step) => Promise<Output>) => Promise<Output>;
+export type RunPaced = <Output>(job: (pace: Pace) => Promise<Output>) => Promise<Output>;
 
 /** Runs a long job in slices with the screen drawn between them. The fraction stays null for a quick one. */
 export function usePace(): [fraction: number | null, run: RunPaced] {

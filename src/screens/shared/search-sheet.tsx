@@ -1,4 +1,3 @@
-import { LegendList } from '@legendapp/list/react-native';
 import { useMemo, useState, type ReactNode } from 'react';
 import { fold } from '../../domain/text';
 import { pickerText } from '../../i18n/text/pickers';
@@ -6,6 +5,7 @@ import { useText } from '../../i18n/use-text';
 import { ask } from '../../ui/ask';
 import { SearchField } from '../../ui/field';
 import { Column } from '../../ui/layout';
+import { List } from '../../ui/list';
 import { CheckRow, Row } from '../../ui/row';
 import { Sheet } from '../../ui/sheet';
 
@@ -39,12 +39,9 @@ function SearchSheet({
       <Column inset>
         <SearchField label={t('search')} value={text} onChangeText={setText} />
       </Column>
-      <LegendList
+      <List
         data={sorted.filter(({ folded }) => folded.includes(wanted))}
         keyExtractor={(option) => option.value}
-        keyboardShouldPersistTaps="handled"
-        recycleItems
-        style={{ flex: 1 }}
         ListEmptyComponent={<Row title={t('nothingFound')} tone="muted" />}
         renderItem={({ item }) => (
           <CheckRow

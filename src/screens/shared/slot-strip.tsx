@@ -8,7 +8,7 @@ import { useText } from '../../i18n/use-text';
 import { Chip, ChipStrip } from '../../ui/chip';
 import { Icon } from '../../ui/icon';
 import { Column, Inline } from '../../ui/layout';
-import { Text } from '../../ui/text';
+import { Hint } from '../../ui/text';
 import { TARGET } from '../../ui/theme';
 import { dotted } from './naming';
 import { useFormat } from './shop';
@@ -60,15 +60,11 @@ export const SlotStrip = memo(function SlotStrip({
   return (
     <>
       <Inline inset gap="xs" wrap>
-        <Text variant="caption" tone="muted" style={{ marginRight: 'auto' }}>
+        <Hint style={{ marginRight: 'auto' }}>
           {t(slots?.length === 0 ? 'noFreeTimes' : 'freeTimes')}
-        </Text>
+        </Hint>
         {marking && <Icon glyph={Sparkle} tone="muted" size={13} />}
-        {marking && (
-          <Text variant="caption" tone="muted">
-            {t('snug')}
-          </Text>
-        )}
+        {marking && <Hint>{t('snug')}</Hint>}
       </Inline>
       <Column style={{ minHeight: slots ? 0 : TARGET }}>
         <ChipStrip ref={strip}>

@@ -4,10 +4,10 @@ import * as v from 'valibot';
 import { findOpenings, removeWait, saveWait } from '../../book/waitlist';
 import { clientSchema } from '../../domain/schemas';
 import { daysIn, weekdayOf, type Day } from '../../domain/time';
+import { toggled } from '../../domain/toggled';
 import { daysLeft, offersIn, PARTS_OF_DAY, wantSchema, type Want } from '../../domain/waitlist';
 import { waitlistText } from '../../i18n/text/waitlist';
 import { useText } from '../../i18n/use-text';
-import { Button } from '../../ui/button';
 import { Chip, ChipWrap, Choice } from '../../ui/chip';
 import { Field, FieldError, Labelled } from '../../ui/field';
 import { Notice } from '../../ui/states';
@@ -18,14 +18,11 @@ import { useCountry } from './country';
 import { pickDay } from './date-picker';
 import { FormSheet, useEditor } from './form';
 import { useNaming } from './naming';
-import { useOfferLabel } from './offers';
 import { ClientPhoneField } from './phone-field';
+import { RemoveButton } from './remove-button';
 import { ServiceChips } from './service-chips';
 import { useShop } from './shop';
 import { useWrite } from './write';
-
-const toggled = <Item,>(items: readonly Item[], item: Item): Item[] =>
-  items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
 
 const DAYS_SUGGESTED = 5;
 
@@ -66,10 +63,12 @@ function DayChips({ days, onChange }: { days: Day[]; onChange: (days: Day[]) => 
 /** Time that is free now is never announced later, so it is pointed out here. */
 function AlreadyFree({ want }: { want: Want }): ReactNode {
   const t = useText(waitlistText);
-  const offerLabel = useOfferLabel();
+  const naming = useNaming();
   const openings = useRead(findOpenings, want, { keepPrevious: true });
   const [offer] = offersIn(openings ?? [], useShop().settings.slotStepMin);
-  const text = offer ? t('alreadyFree', { when: offerLabel(offer) }) : t('stillWaiting');
+  const text = offer
+    ? t('alreadyFree', { when: naming.dayAndTime(offer.start) })
+    : t('stillWaiting');
   return <Notice text={openings ? text : ''} />;
 }
 
@@ -105,16 +104,12 @@ export function WaitSheet({ id, client, want, onSaved, onClose }: WaitSheetProps
   const { set } = editor;
   const { serviceIds, days, partOfDay, barberId } = editor.values;
 
-  async function remove(own: string): Promise<void> {
-    if (await write(removeWait, own, { done: t('removed') })) onClose();
-  }
-
   return (
     <FormSheet
       title={client.id === undefined ? t('addToWaitlist') : `${t('waitlist')}: ${client.name}`}
       editor={editor}
       onClose={onClose}
-      extra={id !== undefined && <Button label={t('remove')} onPress={() => remove(id)} />}
+      extra={id !== undefined && <RemoveButton id={id} remove={removeWait} onRemoved={onClose} />}
     >
       <AlreadyFree want={{ serviceIds, days, partOfDay, barberId }} />
       {client.id === undefined && (

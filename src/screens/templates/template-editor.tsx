@@ -12,7 +12,6 @@ import {
 import { at } from '../../domain/time';
 import { templateText } from '../../i18n/text/templates';
 import { useText } from '../../i18n/use-text';
-import { Button } from '../../ui/button';
 import { Chip, ChipWrap } from '../../ui/chip';
 import { Field, Labelled, type FieldProps } from '../../ui/field';
 import { Column } from '../../ui/layout';
@@ -21,6 +20,7 @@ import { Bubble } from '../shared/bubble';
 import { useToday } from '../shared/clock';
 import { FormSheet, useEditor } from '../shared/form';
 import { useWriteMessage, type Wording } from '../shared/messaging';
+import { RemoveButton } from '../shared/remove-button';
 import { useShop } from '../shared/shop';
 import { useWrite } from '../shared/write';
 
@@ -96,19 +96,12 @@ export function TemplateEditor({
   const typed = editor.values.body;
   const unknown = unknownTokens(typed.slice(0, MAX_LENGTH.notes));
 
-  const remove = id !== null && (
-    <Button
-      label={t('remove')}
-      onPress={async () => (await write(removeTemplate, id, { done: t('removed') })) && onClose()}
-    />
-  );
-
   return (
     <FormSheet
       title={id === null ? t('newTemplate') : name}
       editor={editor}
       onClose={onClose}
-      extra={remove}
+      extra={id !== null && <RemoveButton id={id} remove={removeTemplate} onRemoved={onClose} />}
     >
       <Field label={t('name')} {...editor.field('name')} />
       <BodyField {...editor.field('body')} />

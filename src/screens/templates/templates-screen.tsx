@@ -10,7 +10,7 @@ import { templateText } from '../../i18n/text/templates';
 import { useText } from '../../i18n/use-text';
 import { openSheet } from '../../ui/ask';
 import { Button, IconButton } from '../../ui/button';
-import { ChoiceSection } from '../../ui/choice-section';
+import { ChoiceSection } from '../../ui/chip';
 import { Column, Inline, Section } from '../../ui/layout';
 import { CheckMark } from '../../ui/marks';
 import { Row } from '../../ui/row';

@@ -12,16 +12,15 @@ import { useText } from '../../i18n/use-text';
 import { openSheet } from '../../ui/ask';
 import { Button } from '../../ui/button';
 import { Chip, ChipStrip } from '../../ui/chip';
-import { Hint } from '../../ui/hint';
 import { Column, Inline, Rule, Section } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { Empty } from '../../ui/states';
-import { Text } from '../../ui/text';
+import { Hint, Text } from '../../ui/text';
 import { space } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useToday } from '../shared/clock';
 import { dotted, useNaming } from '../shared/naming';
-import { bookOffer, useOfferLabel } from '../shared/offers';
+import { bookOffer } from '../shared/offers';
 import { RatingTag } from '../shared/rating-tag';
 import { useShop } from '../shared/shop';
 import { WaitSheet } from '../shared/wait-sheet';
@@ -32,7 +31,6 @@ function Entry({ entry }: { entry: Waiting }): ReactNode {
   const t = useText(waitlistText);
   const naming = useNaming();
   const message = useMessageWaiting();
-  const offerLabel = useOfferLabel();
   const { services, isTeam, barberById } = useShop();
   const { id, client, barberId, serviceIds, days, partOfDay, offers } = entry;
   const { name } = client;
@@ -68,8 +66,8 @@ function Entry({ entry }: { entry: Waiting }): ReactNode {
             <Chip
               key={offer.start}
               icon={Plus}
-              label={offerLabel(offer)}
-              spoken={t('bookName', { name, when: offerLabel(offer) })}
+              label={naming.dayAndTime(offer.start)}
+              spoken={t('bookName', { name, when: naming.dayAndTime(offer.start) })}
               onPress={() => bookOffer(offer, client.id, serviceIds)}
             />
           ))}
