@@ -28,8 +28,8 @@ const EVENTS = ['INSERT', 'UPDATE', 'DELETE'] as const;
 
 async function describeTables(tx: Tx): Promise<Table[]> {
   const rows = await tx.all<{ owner: string; name: string; pk: number; wr: number }>(
-    `SELECT t.name AS owner, t.wr, c.name, c.pk FROM pragma_table_list t, pragma_table_info(t.name) c
-     WHERE t.name IN ${LIST} ORDER BY c.cid`,
+    `SELECT t.name AS owner, t.wr, f.name, f.pk FROM pragma_table_list t, pragma_table_info(t.name) f
+     WHERE t.name IN ${LIST} ORDER BY f.cid`,
     [JSON.stringify(BOOK_TABLES)],
   );
   return BOOK_TABLES.map((name) => {
@@ -71,35 +71,40 @@ export async function unwatchTables(tx: Tx): Promise<void> {
   }
 }
 
+const unpack = (json: string, columns: string[]): string =>
+  columns.map((_, index) => `${json} ->> ${index}`).join();
+
+const EARLIEST =
+  '(SELECT min(seq), key, was, place FROM undoLog WHERE owner = ? AND seq <= ? GROUP BY key)';
+
+function putBack({ name, columns, keys, hasRowid }: Table): string {
+  const rows = `${unpack('was', columns)} FROM ${EARLIEST} WHERE was IS NOT NULL`;
+  // A row whose place has been taken goes in last, so that it cannot take another's.
+  const source = hasRowid
+    ? `(rowid, ${columns.join()})
+       SELECT iif(place IN (SELECT rowid FROM ${name}), NULL, place), ${rows} ORDER BY 1 NULLS LAST`
+    : `(${columns.join()}) SELECT ${rows}`;
+  // Setting a key, even to itself, makes SQLite search all history for rows that refer to it.
+  const changes = columns
+    .filter((column) => !keys.includes(column))
+    .map((column) => `${column} = excluded.${column}`);
+  return `INSERT INTO ${name} ${source} ON CONFLICT DO UPDATE SET ${changes.join()}`;
+}
+
 /** Puts every logged row back as it was before its first logged change. */
 export async function revertLogged(tx: Tx): Promise<void> {
   await tx.run('PRAGMA defer_foreign_keys = ON');
   const touched = await tx.all<{ owner: string; last: number }>(
     'SELECT owner, max(seq) AS last FROM undoLog GROUP BY owner',
   );
-  const unpack = (json: string, columns: string[]): string =>
-    columns.map((_, index) => `${json} ->> ${index}`).join();
-  const earliest =
-    '(SELECT min(seq), key, was, place FROM undoLog WHERE owner = ? AND seq <= ? GROUP BY key)';
   const tables = (await describeTables(tx)).flatMap((table) =>
     touched.filter(({ owner }) => owner === table.name).map(({ last }) => ({ ...table, last })),
   );
-  for (const { name, columns, hasRowid, last } of tables) {
-    const withRowid = (sql: string): string => (hasRowid ? sql : '');
-    // A row whose place has been taken goes in last, so that it cannot take another's.
-    const freePlace = `iif(place IN (SELECT rowid FROM ${name}), NULL, place) AS free,`;
-    await tx.run(
-      `INSERT INTO ${name} (${withRowid('rowid,')} ${columns.join()})
-       SELECT ${withRowid(freePlace)} ${unpack('was', columns)} FROM ${earliest}
-       WHERE was IS NOT NULL ${withRowid('ORDER BY free NULLS LAST')}
-       ON CONFLICT DO UPDATE SET ${columns.map((column) => `${column} = excluded.${column}`).join()}`,
-      [name, last],
-    );
-  }
+  for (const table of tables) await tx.run(putBack(table), [table.name, table.last]);
   // New rows go last, so that their cascades cannot reach a row that was just put back.
   for (const { name, keys, last } of tables.reverse()) {
     await tx.run(
-      `DELETE FROM ${name} WHERE (${keys.join()}) IN (SELECT ${unpack('key', keys)} FROM ${earliest} WHERE was IS NULL)`,
+      `DELETE FROM ${name} WHERE (${keys.join()}) IN (SELECT ${unpack('key', keys)} FROM ${EARLIEST} WHERE was IS NULL)`,
       [name, last],
     );
   }
