@@ -7,6 +7,8 @@ export interface Said {
   terms: Term[];
   /** For a term that corrects another, the one that it replaced. */
   replaced: Map<Term, Term>;
+  /** The services taken back one by one: "cut and beard, skip the beard". */
+  unwanted: string[];
 }
 
 // "Not on Friday" rules Friday out, and "that is not what I said, Friday" does not.
@@ -30,27 +32,36 @@ function corrects(cue: Term | undefined, term: Term, tokens: readonly Token[]): 
   );
 }
 
+/** "Leo, wait, not Leo" takes the first Leo back too. */
+const repeatsName = (earlier: Term, term: Term): boolean =>
+  earlier.tag === 'name' &&
+  term.tag === 'name' &&
+  `${term.value.heard} `.startsWith(`${earlier.value.heard} `);
+
 /** Applies "Friday, no, Saturday" and "at one, not two". */
 export function applyCorrections(reading: readonly Term[], tokens: readonly Token[]): Said {
   const latest = new Map<string, Term>();
   const replaced = new Map<Term, Term>();
   const dropped = new Set<Term>();
+  const unwanted: string[] = [];
   let correcting = false;
   reading.forEach((term, index) => {
     const cue = reading[index - 1];
+    const earlier = latest.get(term.tag);
     if (rulesOut(cue, term, tokens)) {
+      if (term.tag === 'services' && term.value.ids.length === 1) unwanted.push(...term.value.ids);
       dropped.add(term);
+      if (earlier && repeatsName(earlier, term)) dropped.add(earlier);
       return;
     }
     // One "no" covers both parts of "no, Friday at five".
     const direct = corrects(cue, term, tokens);
     correcting ||= direct;
-    const earlier = latest.get(term.tag);
     if (earlier && (direct || (correcting && (term.tag === 'date' || term.tag === 'time')))) {
       replaced.set(term, earlier);
       dropped.add(earlier);
     }
     latest.set(term.tag, term);
   });
-  return { terms: reading.filter((term) => !dropped.has(term)), replaced };
+  return { terms: reading.filter((term) => !dropped.has(term)), replaced, unwanted };
 }

@@ -37,7 +37,7 @@ export function buildLexicon({ valued, plain, trade }: WordTable): Lexicon {
     }
   }
   for (const [tag, list] of [...Object.entries(plain), ...Object.entries(SIGNS)]) {
-    add(tag, tag, list, tag !== 'alsoName');
+    add(tag, tag, list, tag !== 'alsoName' && tag !== 'alsoSurname');
   }
   trade.forEach((list, index) => add('trade', index, list));
   for (const sign of ':/.-') lexicon.set(sign, [{ tag: 'sign', value: sign, plain: false }]);

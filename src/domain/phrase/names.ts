@@ -1,3 +1,4 @@
+import { fold } from '../text';
 import type { Token } from './lexicon';
 import { nearlyLike, soundingLike, type Roster } from './roster';
 import {
@@ -38,18 +39,37 @@ function clientsCalled(sentence: Sentence, { words, last, after }: Stretch): Nam
   );
 }
 
+/** The clients to ask about, for a name that is nobody's. */
+function clientsNear(sentence: Sentence, { words, first, last }: Stretch): Named[] {
+  const { roster } = sentence;
+  const heard = soundsOf(sentence, words);
+  // The other word of "Pedro gomez" or "bung pedro" may be a name, or one that the table lacks.
+  if (first.capital && !last.capital) return soundingLike(roster, heard.slice(0, 1));
+  if (!last.capital && !isFirstName(sentence, first) && isFirstName(sentence, last))
+    return soundingLike(roster, heard.slice(-1));
+  return nearlyLike(roster, heard);
+}
+
 function asClient(sentence: Sentence, stretch: Stretch, same: Named[]): Reading | null {
   const { words, first, last, before, after } = stretch;
   const guess = (weight: number): Reading => ({ same, near: [], unsure: true, weight });
   // "Tom Beard" is a name, and "Tom beard" a booking if no other service is said.
   if (words.length > 1) return { same, near: [], weight: words.length + (last.capital ? 1 : 0.2) };
 
+  // An everyday word is no misspelt name: "se" is not Zé.
+  const isStressed = first.capital && !first.opening;
+  const speltSo = ({ name }: Named): boolean => fold(name).split(' ').includes(first.key);
+  if (first.quiet && !isStressed && !same.some(speltSo)) return null;
+
   const isSurname = !isFirstName(sentence, first);
   if (isSurname && isFirstName(sentence, before) && runTogether(sentence, before, first)) {
     return guess(GUESS.afterAFirstName);
   }
   const isTableWord = first.tags.some((tag) => tag !== 'services');
-  if (isSurname && isTableWord && !has(before, 'title')) return null;
+  const isMarked =
+    has(before, 'title') ||
+    (has(first, 'alsoSurname') && (first.quiet ? isStressed : first.capital));
+  if (isSurname && isTableWord && !isMarked) return null;
   const certain = { same, near: [], weight: 1 };
   const question = { ...guess(GUESS.alsoAWord), same: [], near: same };
   // A surname that opens small talk may be a plain word: "Long time no see".
@@ -64,24 +84,21 @@ function asClient(sentence: Sentence, stretch: Stretch, same: Named[]): Reading 
 }
 
 function asStranger(sentence: Sentence, stretch: Stretch): Reading | null {
-  const { words, first, last } = stretch;
+  const { words, first } = stretch;
   const follows = (word: Token, index: number): boolean => {
     const before = words[index];
     if (word.pause || word.key === before?.key) return false;
     if (!isFree(word)) return has(word, 'particle') || (word.capital && has(word, 'alsoName'));
-    return has(before, 'particle') || runTogether(sentence, before, word);
+    return has(before, 'particle')
+      ? first.capital || !word.capital
+      : runTogether(sentence, before, word);
   };
   const knownFirstName = isFirstName(sentence, first);
   if (!(isFree(first) || knownFirstName) || !words.slice(1).every(follows)) return null;
   // "Mark Omar down" names nobody called Mark.
   if (first.quiet && isFirstName(sentence, words[1])) return null;
 
-  // In "Pedro gomez", the second word may be a surname or just a word that the table lacks.
-  const heard = soundsOf(sentence, words);
-  const near =
-    first.capital && !last.capital
-      ? soundingLike(sentence.roster, heard.slice(0, 1))
-      : nearlyLike(sentence.roster, heard);
+  const near = clientsNear(sentence, stretch);
   const isEvident =
     words.some((word) => isFree(word) && word.capital && !word.opening) ||
     (knownFirstName && words.length > 1 && (!first.quiet || isWellPlaced(sentence, stretch)));
@@ -91,15 +108,17 @@ function asStranger(sentence: Sentence, stretch: Stretch): Reading | null {
   return { same: [], near, unsure: true, weight: first.capital ? capitalised : GUESS.unknownWord };
 }
 
-/** In "Pedro Bueno", a word of the table is a surname by its capital, if nothing else wants it. */
+/** In "Pedro Tarde" and "john best", a word of the table is a surname if nothing else wants it. */
 function withWordAsSurname(sentence: Sentence, stretch: Stretch): Reading | null {
   const { last: surname } = stretch;
   const words = stretch.words.slice(0, -1);
   const last = words[words.length - 1];
-  const standsOut = surname.capital && !surname.pause && !sentence.isTitleCase;
+  const standsOut =
+    (surname.capital && !surname.pause && !sentence.isTitleCase) ||
+    (has(surname, 'alsoSurname') && runTogether(sentence, last, surname));
   if (!last || !standsOut || surname.key.length < 3 || has(surname, 'trade')) return null;
   const start = read(sentence, { ...stretch, words, last, after: surname });
-  const near = nearlyLike(sentence.roster, soundsOf(sentence, stretch.words));
+  const near = clientsNear(sentence, stretch);
   return start && { ...start, same: [], near, weight: start.weight + GUESS.spareWord };
 }
 
@@ -148,7 +167,10 @@ export function nameTerms(
       has(token, 'alsoName') ||
       roster.bySound.has(sentence.sounds.get(token) ?? ''));
   const mayFollow = (token: Token): boolean =>
-    mayStart(token) || token.capital || has(token, 'particle') || token.key.length === 1;
+    mayStart(token) ||
+    token.capital ||
+    has(token, 'particle', 'alsoSurname') ||
+    token.key.length === 1;
 
   const terms: Term<'name'>[] = [];
   tokens.forEach((first, from) => {

@@ -68,10 +68,11 @@ export function parsePhrase(text: string, book: Phrasebook, now: WallTime): Phra
   const said = applyCorrections(reading, tokens);
   const [when, unusedTimes] = whenOf(said, book.week, now);
   const [client, unusedNames] = whoOf(said);
+  const serviceIds = tagged(said.terms, 'services').flatMap(({ value }) => value.ids);
   return {
     ...when,
     client,
-    serviceIds: [...new Set(tagged(said.terms, 'services').flatMap(({ value }) => value.ids))],
+    serviceIds: [...new Set(serviceIds)].filter((id) => !said.unwanted.includes(id)),
     usual: tagged(said.terms, 'usual').length > 0,
     barberId: tagged(said.terms, 'barber').pop()?.value ?? null,
     unmatched: unmatchedIn(tokens, reading, [...unusedTimes, ...unusedNames]),

@@ -47,7 +47,7 @@ const isUnsure = ({ value, from, to }: Term, first: Token): boolean =>
 /** Whether a term that starts or ends here would cut 10:30, 24/9 or 12th in two. */
 function splitsANumber(tokens: readonly Token[], index: number): boolean {
   const joins = (token: Token | undefined): boolean =>
-    token?.tags[0] === 'sign' && token.key !== '-';
+    token !== undefined && token.tags.includes('sign') && token.key !== '-';
   const token = tokens[index];
   return joins(token) || joins(tokens[index - 1]) || (token?.tags.includes('ordinalMark') ?? false);
 }

@@ -63,7 +63,8 @@ export function runTogether({ usesCapitals }: Sentence, left?: Token, right?: To
 export function isWellPlaced({ isQuestion }: Sentence, { first, before }: Stretch): boolean {
   if (has(before, ...INTRODUCERS)) return true;
   if (has(first, 'lead')) return false;
-  if (first.capital && !first.opening) return !has(before, 'of', 'in', 'this', 'next');
+  if (first.capital && !first.opening)
+    return isFree(first) || !has(before, 'of', 'in', 'this', 'next');
   return !isQuestion && (first.pause || !before?.quiet || has(before, ...ENDINGS));
 }
 

@@ -29,6 +29,10 @@ test.each([
   ['Ed beard at 4', 'Beard'],
   ['cut, no, low fade', 'Low fade'],
   ['cut, actually add a shave', 'Cut + Wet shave'],
+  ['beard and a shave, actually skip the beard', 'Wet shave'],
+  ['a shave instead of beard and shave', 'Wet shave'],
+  ['a cut for kids', 'Children’s cut'],
+  ['kids’ cut', 'Children’s cut'],
   ['low fade without beard', 'Low fade'],
 ])('%s is %s', (text, services) => {
   expect(read(text, english)).toMatchObject({ services, unmatched: [] });

@@ -1,6 +1,7 @@
 import { distance } from 'fastest-levenshtein';
 import { lookUp, type Lexicon, type Token } from './lexicon';
 import { tagged, type Chart, type Named, type Term } from './terms';
+import { isDigits } from './words';
 
 /** A word or phrase in the form in which services are compared. */
 interface Stem {
@@ -69,9 +70,15 @@ function rejoined(stems: readonly Stem[], keys: readonly string[]): Stem[] {
   return whole;
 }
 
-function isInOrder(said: readonly Stem[], keys: readonly string[]): boolean {
-  let next = 0;
-  return said.every(({ key }) => (next = keys.indexOf(key, next) + 1) > 0);
+/** Order counts only in a name with a link or a number, so "trim the beard" is a beard trim. */
+function isPartOf(said: readonly Stem[], keys: readonly string[]): boolean {
+  const ordered = keys.some((key) => key === '&' || isDigits(key));
+  let left = keys;
+  return said.every(({ key }) => {
+    const found = left.indexOf(key);
+    left = left.filter((_, index) => (ordered ? index > found : index !== found));
+    return found >= 0;
+  });
 }
 
 /** The service whose whole name was said, or else the only one whose name holds what was said. */
@@ -117,9 +124,7 @@ export function serviceTerms(
       const stem = stems[index];
       if (!stem || (index > start && tokens[stem.from]?.pause && stem.kind !== 'number')) break;
       const longer = [...said, stem];
-      const still = fitting.filter(
-        ({ keys }) => keys.includes(stem.key) && isInOrder(longer, keys),
-      );
+      const still = fitting.filter(({ keys }) => keys.includes(stem.key) && isPartOf(longer, keys));
       if (still.length === 0) {
         if (index > start && tokens[stem.from]?.quiet && stem.kind !== 'link') continue;
         break;

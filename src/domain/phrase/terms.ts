@@ -25,6 +25,8 @@ export interface TimeSaid extends Guess {
   /** On the 24-hour clock, whatever the hour. */
   exact?: boolean;
   part?: PartOfDay;
+  /** The part was said as "am" or "pm". */
+  meridiem?: boolean;
   /** "In an hour" gives the day too. */
   day?: Day;
 }

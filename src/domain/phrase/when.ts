@@ -43,11 +43,11 @@ function openingHour(week: Week, day: Day): number {
   return Math.floor((open ?? DEFAULT_OPENING) / 60);
 }
 
-function hourOf({ hour, minute, exact, part }: TimeSaid, opening: number): number {
+function hourOf({ hour, minute, exact, part, meridiem }: TimeSaid, opening: number): number {
   if (hour > 12 || hour === 0 || (exact && !part)) return hour;
   if (!part) return hour < Math.min(opening, 12) ? hour + 12 : hour;
-  // A quarter to twelve in the morning is just before noon.
-  if (part === 'morning' && minute < 0) return hour;
+  // 12 am is midnight, but "las doce de la mañana" and "ten to twelve am" are about noon.
+  if (part === 'morning' && (!meridiem || minute < 0)) return hour;
   return FIRST_HOUR[part] + ((hour - FIRST_HOUR[part] + 24) % 12);
 }
 

@@ -31,6 +31,9 @@ function joinsDigits(text: string, index: number): boolean {
   );
 }
 
+/** "É" (is, or um) is spelt "eh" without its accent, since "e" is "and". */
+const keyOf = (word: string): string => (word.toLowerCase() === 'é' ? 'eh' : fold(word));
+
 export function splitWords(text: string): Word[] {
   const words: Word[] = [];
   let end = 0;
@@ -44,11 +47,11 @@ export function splitWords(text: string): Word[] {
       start,
       end,
       raw,
-      key: letters ? fold(raw) : raw,
+      key: letters ? keyOf(raw) : raw,
       capital: raw.charAt(0) !== raw.charAt(0).toLowerCase(),
       suffix: letters && isDigits(text.charAt(start - (gap === '.' ? 2 : 1))),
       // Spaniards write half past four as 4'30 or 4,30.
-      pause: /[^ \u00a0"-]| -/.test(gap) && !/^\d[,'’]\d$/.test(text.slice(start - 2, start + 1)),
+      pause: /[^ \u00a0"'’-]| -/.test(gap) && !/^\d,\d$/.test(text.slice(start - 2, start + 1)),
       opening: words.length === 0 || /[.!?¿¡:\n]/.test(gap),
     });
   }

@@ -14,7 +14,7 @@ const within = (month: Month, today: Day, pick: (first: Day) => Day): DateSaid =
   by: 'month',
 });
 
-const dateIn = (month: Month, date: number, { today }: Calendar): DateSaid =>
+export const dateIn = (month: Month, date: number, { today }: Calendar): DateSaid =>
   within(month, today, (first) => dayInMonth(first, date));
 
 /** Reads two numbers in the country's order, or in the other if only that makes a date. */
@@ -116,15 +116,20 @@ export const DATE_RULES: Rule[] = [
   ),
   rule(
     'date',
-    ['monthName', 'the?', 'dayOfMonth', 'of?', 'year'],
-    ([month, , day, , year], calendar) => dateIn({ month, year }, day.value, calendar),
+    ['monthName', 'the?', 'dayOfMonth', 'of?', 'sign?', 'year'],
+    ([month, , day, , , year], calendar) => dateIn({ month, year }, day.value, calendar),
   ),
+  // 14-Mar-27
+  rule('date', ['dayOfMonth', 'monthName', 'number'], ([day, month, { value }], calendar) => {
+    const year = nearYear(2000 + value, calendar);
+    return year !== false && dateIn({ month, year }, day.value, calendar);
+  }),
   // 24 del 9
   rule(
     'date',
     ['dayOfMonth', 'of', 'number'],
-    ([day, , { value, digits }], calendar) =>
-      (digits > 0 || day.form === 'labelled') &&
+    ([day, , { value }], calendar) =>
+      !isEveryday(day) &&
       value >= 1 &&
       value <= 12 &&
       dateIn({ month: value }, day.value, calendar),
@@ -167,6 +172,20 @@ export const DATE_RULES: Rule[] = [
     within(month, today, (first) => startOfMonth(first, 1) - 1),
   ),
 
+  // the first of the month, the last day of the month
+  rule(
+    'date',
+    ['dayOfMonth', 'of', 'unit'],
+    ([day, , unit], calendar) => unit === 'month' && comingDay(day, calendar),
+  ),
+  rule(
+    'date',
+    ['last', 'day', 'of', 'unit'],
+    ([, , , unit], { today }) => unit === 'month' && { day: startOfMonth(today, 1) - 1 },
+  ),
+
+  // el próximo día 20
+  rule('date', ['next', 'date'], ([, date]) => date.by === 'dayOfMonth' && date),
   rule('date', ['the', 'date'], ([, date]) => ({ ...date, unsure: false })),
   // Friday or Saturday
   rule('date', ['date', 'or', 'date'], ([first]) => first),

@@ -1,4 +1,5 @@
 import { indexRules } from '../rules';
+import { AMENDMENT_RULES } from './amendments';
 import { DATE_RULES } from './dates';
 import { NUMBER_RULES } from './numbers';
 import { PEOPLE_AND_SERVICE_RULES } from './people';
@@ -11,5 +12,6 @@ export const GRAMMAR = indexRules([
   ...TIME_RULES,
   ...DATE_RULES,
   ...RELATIVE_DATE_RULES,
+  ...AMENDMENT_RULES,
   ...PEOPLE_AND_SERVICE_RULES,
 ]);

@@ -28,9 +28,14 @@ const agreed = (date: DateSaid | false): DateSaid | false => date && !date.odd &
 
 export const RELATIVE_DATE_RULES: Rule[] = [
   rule('date', ['daysAhead'], ([ahead], { today }) => ({ day: today + ahead })),
-  // tonight, tomorrow morning
+  // tomorrow week, de hoy en ocho
+  rule('date', ['daysAhead', 'daysOn'], ([ahead, more], { today }) => ({
+    day: today + ahead + more,
+  })),
+  // tonight, tomorrow morning, the morning of the 5th
   rule('date', ['partOfToday'], ([part], { today }) => ({ day: today, part })),
   rule('date', ['date', 'part'], ([date, part]) => ({ ...date, part }), LOSES_TIES),
+  rule('date', ['part', 'of', 'date'], ([part, , date]) => ({ ...date, part }), RELUCTANT),
 
   // Friday, this Friday, next Friday, el viernes que viene, Friday after next, last Friday
   rule('date', ['weekday'], ([weekday], { today }) => ({
@@ -50,8 +55,8 @@ export const RELATIVE_DATE_RULES: Rule[] = [
     ([weekday], { today }) => ({ day: weekdayFrom(today + 1, weekday), by: 'weekday' }),
     LOSES_TIES,
   ),
-  rule('date', ['weekday', 'afterNext'], ([weekday], { today }) => ({
-    day: weekdayFrom(today + 1, weekday) + 7,
+  rule('date', ['weekday', 'daysOn'], ([weekday, more], { today }) => ({
+    day: weekdayFrom(today + 1, weekday) + more,
   })),
   rule('date', ['last', 'weekday'], ([, weekday], { today }) => ({
     day: weekdayFrom(today - 7, weekday),
@@ -97,6 +102,20 @@ export const RELATIVE_DATE_RULES: Rule[] = [
     ['length', 'daysAhead'],
     ([length, ahead], { today }) => length.days % 7 === 0 && after(today + ahead, length),
   ),
+  // a week Monday
+  rule(
+    'date',
+    ['length', 'weekday'],
+    ([length, weekday], { today }) =>
+      length.days === 7 && after(weekdayFrom(today, weekday), length),
+  ),
+  // "De hoje a três dias" holds no three o'clock.
+  rule(
+    'date',
+    ['between', 'date', 'until', 'length'],
+    ([, { day }, , length]) => after(day, length),
+    1,
+  ),
   rule('date', ['daysAhead', 'in', 'length'], ([ahead, , length], { today }) =>
     after(today + ahead, length),
   ),
@@ -115,8 +134,9 @@ export const RELATIVE_DATE_RULES: Rule[] = [
   ),
   rule(
     'date',
-    ['number', 'weekday', 'later'],
-    ([{ value }, weekday], { today }) =>
+    ['in?', 'number', 'weekday', 'later?'],
+    ([ahead, { value }, weekday, later], { today }) =>
+      (ahead ?? later) !== undefined &&
       value <= 52 && { day: weekdayFrom(today + 1, weekday) + (value - 1) * 7 },
   ),
 ];

@@ -99,6 +99,12 @@ export const TIME_RULES: Rule[] = [
   rule('time', ['minutes', 'past', 'time'], ([{ value }, , time]) => withMinutes(time, value)),
   rule(
     'time',
+    ['length', 'past', 'time'],
+    ([{ minutes }, , time]) => minutes > 0 && withMinutes(time, minutes),
+    WINS_TIES,
+  ),
+  rule(
+    'time',
     ['minutes', 'to', 'time'],
     ([{ value }, , time]) => value < 30 && sure({ ...time, minute: time.minute - value }),
   ),
@@ -111,7 +117,7 @@ export const TIME_RULES: Rule[] = [
 
   rule('time', ['at', 'time'], ([, time]) => sure(time)),
   rule('time', ['time', 'oclock'], ([time]) => sure(time)),
-  rule('time', ['time', 'meridiem'], ([time, part]) => during(time, part)),
+  rule('time', ['time', 'meridiem'], ([time, part]) => ({ ...during(time, part), meridiem: true })),
   // five in the afternoon, in the afternoon at five
   rule('dayPart', ['during', 'part'], ([, part]) => part),
   rule('time', ['time', 'during?', 'part'], ([time, , part]) => during(time, part)),
@@ -130,7 +136,10 @@ export const TIME_RULES: Rule[] = [
     ([first, sign, second]) => sign === '-' && firstOf(first, second),
     LOSES_TIES,
   ),
-  rule('time', ['between', 'time', 'until', 'time'], ([, first, , second]) =>
-    sure(firstOf(first, second)),
+  rule(
+    'time',
+    ['between', 'time', 'until', 'time'],
+    ([, first, , second]) => sure(firstOf(first, second)),
+    RELUCTANT,
   ),
 ];

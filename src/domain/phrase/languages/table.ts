@@ -21,6 +21,8 @@ export interface ValuedWords {
   /** 1 is January. */
   monthName: number;
   daysAhead: number;
+  /** The days added by "Friday week" and "de hoy en quince". */
+  daysOn: number;
   weeksAhead: number;
   monthsAhead: number;
   /** The month times 100, plus the day. */
@@ -49,7 +51,6 @@ export type PlainWord =
   | 'day'
   | 'this'
   | 'next'
-  | 'afterNext'
   | 'last'
   | 'twoThousand'
   | 'article'
@@ -65,6 +66,7 @@ export type PlainWord =
   | 'newClient'
   | 'particle'
   | 'alsoName'
+  | 'alsoSurname'
   | 'with'
   | 'and'
   | 'usual'
