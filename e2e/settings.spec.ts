@@ -63,3 +63,27 @@ test('a solo barber who gives up their own hours sees the shop’s', async ({ ap
   await app.tap(/^Has their own hours/, 'switch');
   await expect(app.control('Monday 09:00–19:00')).toBeVisible();
 });
+
+test('a second Cut is refused, and a barber leaves with a count of what is still booked', async ({
+  app,
+}) => {
+  await app.openWith(async (shop) => {
+    await shop.service('Cut', 30, 15);
+    const barberId = await shop.barber('Nia');
+    for (const date of [13, 15]) await shop.appointment(`2027-01-${date}T10:00`, { barberId });
+  });
+  await openSetting(app, /^Barbers/);
+  await app.tap('Nia');
+  await app.settle();
+  await app.tap('Remove');
+  await expect(app.text('Archived, with 1 appointment still ahead.')).toBeVisible();
+  await app.tap('Back');
+
+  await app.tap(/^Services/);
+  await app.tap('New service');
+  await app.type('Name', ' cut');
+  await app.type('Price', '20');
+  await app.tap('Save');
+  await expect(app.text('Another service already has this name.')).toBeVisible();
+  expect(await app.sql('SELECT name FROM services')).toEqual([{ name: 'Cut' }]);
+});

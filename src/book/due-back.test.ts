@@ -198,6 +198,6 @@ describe('on the sample shop', () => {
       expect(await shop.read(findClashes, placements)).toEqual([]);
       expect(await shop.read(outsideHours, placements)).toEqual([]);
     });
-    await fc.assert(property, { seed: 8, numRuns: 40 });
+    await fc.assert(property, { numRuns: 40 });
   });
 });

@@ -148,7 +148,7 @@ describe('time that comes free', () => {
       const free = await shop.read(findFreeSlots, { from: TODAY, to: TODAY, lines });
       expect(starts(offers)).toEqual(expect.arrayContaining(starts(free)));
     });
-    await fc.assert(property, { seed: 8, numRuns: 60 });
+    await fc.assert(property, { numRuns: 60 });
   });
 });
 

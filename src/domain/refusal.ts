@@ -4,6 +4,7 @@ export type RefusalCode =
   | HoursFault
   | 'required'
   | 'tooLong'
+  | 'nameTaken'
   | 'invalid'
   | 'badPrice'
   | 'badDuration'

@@ -8,6 +8,11 @@ export const refusalText = catalogue('refusals', {
     es: 'El texto es demasiado largo. Acórtalo.',
     pt: 'O texto é longo demais. Encurte-o.',
   },
+  nameTaken: {
+    en: 'Another service already has this name.',
+    es: 'Ya hay otro servicio con este nombre.',
+    pt: 'Já existe outro serviço com este nome.',
+  },
   invalid: {
     en: 'That value is not valid.',
     es: 'Ese valor no es válido.',

@@ -52,6 +52,20 @@ export const settingsText = catalogue('settings', {
   hours12: { en: '12-hour', es: '12 horas', pt: '12 horas' },
 
   archived: { en: 'Archived', es: 'Archivados', pt: 'Arquivados' },
+  archivedBusy: {
+    en: [
+      'Archived, with {{count}} appointment still ahead.',
+      'Archived, with {{count}} appointments still ahead.',
+    ],
+    es: [
+      'Archivado, con {{count}} cita todavía pendiente.',
+      'Archivado, con {{count}} citas todavía pendientes.',
+    ],
+    pt: [
+      'Arquivado, com {{count}} agendamento ainda por vir.',
+      'Arquivado, com {{count}} agendamentos ainda por vir.',
+    ],
+  },
   bringBack: { en: 'Bring back', es: 'Reactivar', pt: 'Reativar' },
 
   addBarber: { en: 'Add a barber', es: 'Añadir un barbero', pt: 'Adicionar barbeiro' },

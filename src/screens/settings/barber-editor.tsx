@@ -2,9 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import * as v from 'valibot';
 import { addBarber, editBarber, removeBarber } from '../../book/barbers';
+import { placementsDuring } from '../../book/bookings';
 import { BARBER_COLORS, type Barber } from '../../domain/model';
 import { parseMoney } from '../../domain/money';
-import { barberSchema } from '../../domain/schemas';
+import { barberSchema, LAST_DAY } from '../../domain/schemas';
+import { at } from '../../domain/time';
 import { settingsText } from '../../i18n/text/settings';
 import { useText } from '../../i18n/use-text';
 import { Field, Labelled } from '../../ui/field';
@@ -12,6 +14,8 @@ import { Inline } from '../../ui/layout';
 import { Dot } from '../../ui/marks';
 import { radius, TARGET, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { useRead } from '../shared/book';
+import { useNow } from '../shared/clock';
 import { useCountry } from '../shared/country';
 import { FormSheet, useEditor } from '../shared/form';
 import { PhoneField } from '../shared/phone-field';
@@ -46,6 +50,19 @@ function Swatches({
         ))}
       </Inline>
     </Labelled>
+  );
+}
+
+function RemoveBarber(props: { id: string; onRemoved: () => void }): ReactNode {
+  const t = useText(settingsText);
+  const ahead = useRead(placementsDuring, { start: useNow(), end: at(LAST_DAY) });
+  const count = ahead?.filter(({ barberId }) => barberId === props.id).length;
+  return (
+    <RemoveButton
+      {...props}
+      remove={removeBarber}
+      ifArchived={count ? t('archivedBusy', { count }) : undefined}
+    />
   );
 }
 
@@ -98,10 +115,7 @@ export function BarberEditor({
       title={name || t('addBarber')}
       editor={editor}
       onClose={onClose}
-      extra={
-        barber &&
-        isTeam && <RemoveButton id={barber.id} remove={removeBarber} onRemoved={onClose} />
-      }
+      extra={barber && isTeam && <RemoveBarber id={barber.id} onRemoved={onClose} />}
     >
       <Field
         label={t('name')}

@@ -4,6 +4,7 @@ import { addService, editService, removeService } from '../../book/services';
 import type { Service } from '../../domain/model';
 import { parseMoney } from '../../domain/money';
 import { serviceSchema } from '../../domain/schemas';
+import { fold } from '../../domain/text';
 import { settingsText } from '../../i18n/text/settings';
 import { useText } from '../../i18n/use-text';
 import { Chip, ChipWrap } from '../../ui/chip';
@@ -13,7 +14,7 @@ import { Hint } from '../../ui/text';
 import { DurationAndPrice } from '../shared/duration-and-price';
 import { FormSheet, useEditor } from '../shared/form';
 import { RemoveButton } from '../shared/remove-button';
-import { useFormat } from '../shared/shop';
+import { useFormat, useShop } from '../shared/shop';
 import { useWrite } from '../shared/write';
 
 export function ServiceEditor({
@@ -26,6 +27,9 @@ export function ServiceEditor({
   const t = useText(settingsText);
   const write = useWrite();
   const format = useFormat();
+  const takenNames = useShop()
+    .activeServices.filter(({ id }) => id !== service?.id)
+    .map(({ name }) => fold(name));
   const [timed, setTimed] = useState(!!(service?.processingMin || service?.cleanupMin));
   const editor = useEditor({
     initial: {
@@ -42,7 +46,10 @@ export function ServiceEditor({
       price: price === '' && service?.price === 0 ? 0 : parseMoney(price),
       ...Object.fromEntries(Object.entries(minutes).map(([key, typed]) => [key, Number(typed)])),
     }),
-    async onSave(fields) {
+    async onSave(fields): Promise<{ name: 'nameTaken' } | void> {
+      // Namesakes that came from a backup or the archive must stay editable.
+      if (fields.name !== service?.name && takenNames.includes(fold(fields.name)))
+        return { name: 'nameTaken' };
       const done = { done: t('saved') };
       const saving = service
         ? write(editService, { id: service.id, ...fields }, done)
