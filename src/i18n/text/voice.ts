@@ -108,7 +108,6 @@ export const voiceText = catalogue('voice', {
   pickTime: { en: 'Choose a time', es: 'Elige una hora', pt: 'Escolha um horário' },
   pickServices: { en: 'Choose services', es: 'Elige los servicios', pt: 'Escolha os serviços' },
   theUsual: { en: 'The usual', es: 'Lo de siempre', pt: 'O de sempre' },
-  ready: { en: 'Done', es: 'Listo', pt: 'Pronto' },
 
   free: { en: 'Free', es: 'Libre', pt: 'Livre' },
   nearest: {

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, type Glyph } from '../../ui/icon';
 import { Inline } from '../../ui/layout';
-import { Text } from '../../ui/text';
+import { Hint, Text } from '../../ui/text';
 import { space, useColors } from '../../ui/theme';
 import { Touchable, type Action } from '../../ui/touchable';
 import { dotted } from '../shared/naming';
@@ -33,11 +33,7 @@ export function Part({ icon, label, value, prompt, note, onPress }: PartProps): 
         <Text variant={missing ? 'body' : 'name'} tone={missing ? 'accent' : 'ink'}>
           {value ?? prompt}
         </Text>
-        {!!note && (
-          <Text variant="caption" tone="muted">
-            {note}
-          </Text>
-        )}
+        {!!note && <Hint>{note}</Hint>}
       </Inline>
       <Icon glyph={ChevronRight} tone="outline" size={18} />
     </Touchable>

@@ -6,6 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { totalPrice } from '../../domain/lines';
 import type { Service } from '../../domain/model';
 import { DAY } from '../../domain/time';
+import { toggled } from '../../domain/toggled';
 import { bookingText } from '../../i18n/text/booking';
 import { voiceText } from '../../i18n/text/voice';
 import { useText } from '../../i18n/use-text';
@@ -34,8 +35,7 @@ function ServicesPart({ lines, isUsual, fix }: Proposal): ReactNode {
   const [open, setOpen] = useState(false);
   const close = (): void => setOpen(false);
   const ids = lines.map(({ serviceId }) => serviceId);
-  const toggle = ({ id }: Service, selected: boolean): void =>
-    fix({ serviceIds: selected ? [...ids, id] : ids.filter((other) => other !== id) });
+  const toggle = ({ id }: Service): void => fix({ serviceIds: toggled(ids, id) });
   return (
     <>
       <Part
@@ -50,7 +50,7 @@ function ServicesPart({ lines, isUsual, fix }: Proposal): ReactNode {
         <Sheet
           title={t('services')}
           onClose={close}
-          footer={<Button kind="primary" label={t('ready')} onPress={close} />}
+          footer={<Button kind="primary" label={t('finish')} onPress={close} />}
         >
           <Column inset>
             <ServiceChips selectedIds={ids} onToggle={toggle} />

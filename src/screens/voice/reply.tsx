@@ -1,32 +1,27 @@
 import Copy from 'lucide-react-native/icons/copy';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
-import { dayOf } from '../../domain/time';
-import { freeTimesText } from '../../i18n/free-times';
 import { voiceText } from '../../i18n/text/voice';
 import { useText } from '../../i18n/use-text';
 import { Button } from '../../ui/button';
 import { Inline, Section } from '../../ui/layout';
 import { showToast } from '../../ui/toast';
 import { Bubble } from '../shared/bubble';
-import { useToday } from '../shared/clock';
 import { useHandOver, useOpenChat } from '../shared/messaging';
+import { useOffersText } from '../shared/offers';
 import { usePorts } from '../shared/ports';
-import { useFormat } from '../shared/shop';
 import type { Proposal } from './use-proposal';
 
 /** An answer with the nearest free times, for a client's message that cannot be booked as it is. */
 export function Reply({ time, obstacle, phone }: Proposal): ReactNode {
   const t = useText(voiceText);
-  const today = useToday();
-  const format = useFormat();
+  const offersText = useOffersText();
   const openChat = useOpenChat();
   const handOver = useHandOver();
   const { links } = usePorts();
-  const last = obstacle?.nearest.at(-1);
-  if (!obstacle || !last) return null;
+  if (!obstacle?.nearest.length) return null;
 
-  const times = freeTimesText(obstacle.nearest, { from: today, to: dayOf(last.start) }, format);
+  const times = offersText(obstacle.nearest);
   const text = t(time === null ? 'replyOffer' : 'replyNotFree', { times });
 
   async function copy(): Promise<void> {

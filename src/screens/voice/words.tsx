@@ -8,7 +8,7 @@ import { useText } from '../../i18n/use-text';
 import { Field } from '../../ui/field';
 import { Icon } from '../../ui/icon';
 import { Column, Inline, Section } from '../../ui/layout';
-import { Text } from '../../ui/text';
+import { Hint, Text } from '../../ui/text';
 import { radius, space, useColors, type Variant } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useFormat } from '../shared/shop';
@@ -61,9 +61,7 @@ export function Transcript({
             </Text>
           </Inline>
         )}
-        <Text variant="caption" tone="muted">
-          {t('tapToType')}
-        </Text>
+        <Hint>{t('tapToType')}</Hint>
       </Inline>
     </Touchable>
   );
@@ -90,7 +88,7 @@ export function PhraseField({
         error={text.length > MAX_PHRASE_LENGTH ? t('phraseTooLong', { limit }) : undefined}
       />
       {unmatched.length > 0 && (
-        <Text variant="caption" tone="muted" numberOfLines={3}>
+        <Hint numberOfLines={3}>
           {t('unmatched')}
           {unmatched.flatMap(({ start, end }) => [
             '  ',
@@ -98,7 +96,7 @@ export function PhraseField({
               {text.slice(start, end)}
             </Highlight>,
           ])}
-        </Text>
+        </Hint>
       )}
     </Column>
   );
