@@ -1,5 +1,6 @@
 import jsQR from 'jsqr';
 import { PNG } from 'pngjs';
+import { queueMessages } from '../src/book/outbox';
 import { expect, test } from './fixtures';
 import { expectOutside, openSetting } from './steps';
 
@@ -138,6 +139,25 @@ test('the send queue resumes after a restart, and tells of a cancellation in pla
   ]);
   await app.tap('Dev panel');
   await expect(app.text(/2 appointments tomorrow: 09:00 Ana, 10:00 Pedro$/)).toBeVisible();
+});
+
+test('one client’s cancellations go in one message', async ({ app }) => {
+  await app.openWith(async (shop) => {
+    const visit = { client: await shop.client('Ana', { phone: PHONES.Ana }), status: 'cancelled' };
+    const ids = [];
+    for (const date of ['01-15', '01-29', '02-12'])
+      ids.push(await shop.appointment(`2027-${date}T10:00`, visit));
+    await shop.run(queueMessages, { kind: 'cancelled', ids });
+  });
+  await app.tap(/ to send$/);
+  await app.tap('Send to Ana');
+  await expect(app.text('You wrote to 1 client.')).toBeVisible();
+  await expectOutside(app).toHaveProperty(
+    'text',
+    expect.stringMatching(
+      /15 January at 10:00 is cancelled.*\n\nAlso cancelled:\nFri 29 Jan: 10:00\nFri 12 Feb: 10:00$/,
+    ),
+  );
 });
 
 async function scan(drawn) {

@@ -61,10 +61,14 @@ export async function dropMessages(tx: Tx, ids: readonly string[]): Promise<void
   await tx.run(`DELETE FROM outbox WHERE appointmentId IN ${LIST}`, [JSON.stringify(ids)]);
 }
 
-export async function markSent(
-  tx: Tx,
-  { kind, id }: { kind: MessageKind; id: string },
-): Promise<void> {
+interface Sent {
+  kind: MessageKind;
+  id: string;
+  /** The other appointments that the message spoke for. */
+  otherIds?: readonly string[];
+}
+
+export async function markSent(tx: Tx, { kind, id, otherIds = [] }: Sent): Promise<void> {
   if (kind === 'reminder') await update(tx, 'appointments', id, { reminderSentAt: tx.stamp });
-  await dropMessages(tx, [id]);
+  await dropMessages(tx, [id, ...otherIds]);
 }

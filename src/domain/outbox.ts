@@ -20,3 +20,21 @@ export function applies(
   if (message.kind === 'cancelled') return status === 'cancelled';
   return status === 'booked' && (message.kind !== 'reminder' || reminderSentAt === null);
 }
+
+/** A message that also speaks for those other bookings. */
+export interface Bundle extends Message {
+  others: Booking[];
+}
+
+/** A client hears of all their moves, or all their cancellations, in one message. */
+export function bundled(messages: readonly Message[]): Bundle[] {
+  const bundles = new Map<string, Bundle>();
+  for (const { kind, booking } of messages) {
+    const key =
+      kind === 'moved' || kind === 'cancelled' ? `${kind} ${booking.clientId}` : booking.id;
+    const bundle = bundles.get(key);
+    if (bundle) bundle.others.push(booking);
+    else bundles.set(key, { kind, booking, others: [] });
+  }
+  return [...bundles.values()];
+}

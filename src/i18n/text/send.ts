@@ -11,6 +11,16 @@ export const sendText = catalogue('send', {
   moved: { en: 'New time', es: 'Nueva hora', pt: 'Novo horário' },
   late: { en: 'Running late', es: 'Retraso', pt: 'Atraso' },
   cancelled: { en: 'Cancellation', es: 'Cancelación', pt: 'Cancelamento' },
+  alsoMoved: {
+    en: 'Other new times:\n{{times}}',
+    es: 'Otras citas con nueva hora:\n{{times}}',
+    pt: 'Outros horários novos:\n{{times}}',
+  },
+  alsoCancelled: {
+    en: 'Also cancelled:\n{{times}}',
+    es: 'También cancelamos:\n{{times}}',
+    pt: 'Também cancelamos:\n{{times}}',
+  },
   template: { en: 'Template', es: 'Plantilla', pt: 'Modelo' },
   next: { en: 'Up next', es: 'Después', pt: 'A seguir' },
   more: { en: 'and {{number}} more', es: 'y {{number}} más', pt: 'e mais {{number}}' },

@@ -1,8 +1,8 @@
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Send from 'lucide-react-native/icons/send';
 import { useState, type ReactNode } from 'react';
-import { dropMessages, readOutbox } from '../../book/outbox';
-import type { Message } from '../../domain/outbox';
+import { dropMessages, markSent, readOutbox } from '../../book/outbox';
+import { bundled, type Bundle, type Message } from '../../domain/outbox';
 import { dayOf } from '../../domain/time';
 import { messageText } from '../../i18n/text/messages';
 import { sendText } from '../../i18n/text/send';
@@ -17,8 +17,9 @@ import { Text } from '../../ui/text';
 import { useBook, useRead } from '../shared/book';
 import { Bubble } from '../shared/bubble';
 import { useCountry } from '../shared/country';
-import { useSendMessage, useWordings, useWriteMessage } from '../shared/messaging';
+import { useMessageClient, useWordings, useWriteMessage } from '../shared/messaging';
 import { dotted, useNaming } from '../shared/naming';
+import { useOffersText } from '../shared/offers';
 import { useFormat } from '../shared/shop';
 import { useReportFailure, useWrite } from '../shared/write';
 
@@ -59,16 +60,18 @@ export function SendScreen(): ReactNode {
   const write = useWrite();
   const country = useCountry();
   const fill = useWriteMessage();
-  const sendMessage = useSendMessage();
+  const timesText = useOffersText();
+  const messageClient = useMessageClient();
   const reportFailure = useReportFailure();
   const wordings = useWordings();
-  const queue = useRead(readOutbox, undefined, { follows: 'clock' });
+  const outbox = useRead(readOutbox, undefined, { follows: 'clock' });
   const [wordingId, setWordingId] = useState<string | null>();
   const [pickedId, setPickedId] = useState<string>();
   const [total, setTotal] = useState(0);
   const [sent, setSent] = useState(0);
 
-  if (!queue || !wordings) return <Screen title={t('title')} />;
+  if (!outbox || !wordings) return <Screen title={t('title')} />;
+  const queue = bundled(outbox);
   if (queue.length > total) setTotal(queue.length);
   const current = queue.find(({ booking }) => booking.id === pickedId) ?? queue[0];
   const rest = queue.filter((message) => message !== current);
@@ -89,19 +92,26 @@ export function SendScreen(): ReactNode {
 
   const { id, client } = current.booking;
   const wording = wordings.all.find((one) => one.id === wordingId) ?? wordings.usual;
-  const bodyOf = ({ kind }: Message): string =>
-    kind === 'reminder' ? wording.body : standard(kind);
+
+  function textOf({ kind, booking, others }: Bundle): string {
+    const text = fill(kind === 'reminder' ? wording.body : standard(kind), booking);
+    if (others.length === 0) return text;
+    const also = t(kind === 'moved' ? 'alsoMoved' : 'alsoCancelled', { times: timesText(others) });
+    return `${text}\n\n${also}`;
+  }
 
   async function send(): Promise<void> {
     // The screen can be a moment behind the book, as after a double tap.
     const latest = await book.read(readOutbox).catch(reportFailure);
-    const message = latest?.find(({ booking }) => booking.id === id);
-    if (message && (await sendMessage(message, bodyOf(message)))) setSent((count) => count + 1);
+    const bundle = bundled(latest ?? []).find(({ booking }) => booking.id === id);
+    if (!bundle || !(await messageClient(bundle.booking.client, textOf(bundle)))) return;
+    const otherIds = bundle.others.map((other) => other.id);
+    if (await write(markSent, { kind: bundle.kind, id, otherIds })) setSent((count) => count + 1);
   }
 
-  function skip(messages: readonly Message[]): Promise<unknown> {
-    const ids = messages.map(({ booking }) => booking.id);
-    return write(dropMessages, ids, { done: t('skipped', { count: ids.length }) });
+  function skip(bundles: readonly Bundle[]): Promise<unknown> {
+    const ids = bundles.flatMap(({ booking, others }) => [booking, ...others]).map((own) => own.id);
+    return write(dropMessages, ids, { done: t('skipped', { count: bundles.length }) });
   }
 
   return (
@@ -140,7 +150,7 @@ export function SendScreen(): ReactNode {
             {dotted(t(current.kind), country.show(client.phone) || t('noPhone'))}
           </Text>
         </Column>
-        <Bubble>{fill(bodyOf(current), current.booking)}</Bubble>
+        <Bubble>{textOf(current)}</Bubble>
         {current.kind === 'reminder' && wordings.all.length > 1 && (
           <Choice
             label={t('template')}
