@@ -27,9 +27,9 @@ export async function* tour(app: App, language: Language = 'en') {
   const { page } = app;
   const entries = Object.assign(
     {},
-    ...[settingsText, messageText, clientText, bookingText, agendaText].map((text) => text.entries),
+    ...[settingsText, messageText, clientText, bookingText, agendaText],
   );
-  const t = translator({ entries }, language);
+  const t = translator(entries, language);
   await app.openSample({ now: TOUR_NOW });
   const [booking] = await app.sql(
     `SELECT a.id, clientId FROM appointments a JOIN clients c ON c.id = clientId WHERE status = 'booked' AND c.notes <> '' ORDER BY start`,

@@ -4,14 +4,7 @@ import type { Language } from '../domain/model';
 export type Entry =
   Record<Language, string> | Record<Language, readonly [one: string, other: string]>;
 
-export type Entries = Record<string, Entry>;
+export type Catalogue = Record<string, Entry>;
 
-export interface Catalogue<Own extends Entries = Entries> {
-  name: string;
-  entries: Own;
-}
-
-export const catalogue = <const Own extends Entries>(
-  name: string,
-  entries: Own,
-): Catalogue<Own> => ({ name, entries });
+/** Keeps each sentence's exact type, from which its blanks are known. */
+export const catalogue = <const Own extends Catalogue>(entries: Own): Own => entries;

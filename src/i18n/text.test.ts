@@ -1,12 +1,14 @@
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
+import { isDeepStrictEqual } from 'node:util';
 import { REGION, time } from '../../test/system';
 import { createFormat } from './format';
+import { commonText } from './text/common';
 import { pickerText } from './text/pickers';
 import { translator } from './translate';
 
 const catalogues = readdirSync(join(__dirname, 'text')).flatMap((file) =>
-  Object.values(require(`./text/${file}`)).filter((value) => value.entries && value.name),
+  Object.values(require(`./text/${file}`)).filter((value) => typeof value === 'object'),
 );
 const holes = (sentences) =>
   [
@@ -18,12 +20,17 @@ const holes = (sentences) =>
     ),
   ].sort();
 
-test('no two catalogues share a name', () => {
-  expect(new Set(catalogues.map(({ name }) => name)).size).toBe(catalogues.length);
+test('no catalogue repeats a common entry', () => {
+  const repeated = catalogues
+    .filter((own) => own !== commonText)
+    .flatMap((own) =>
+      Object.keys(own).filter((key) => isDeepStrictEqual(own[key], commonText[key])),
+    );
+  expect(repeated).toEqual([]);
 });
 
 test('every translation has the same blanks as its English', () => {
-  const uneven = catalogues.flatMap(({ entries }) =>
+  const uneven = catalogues.flatMap((entries) =>
     Object.values(entries).filter(({ en, es, pt }) =>
       [es, pt].some((own) => String(holes(own)) !== String(holes(en))),
     ),

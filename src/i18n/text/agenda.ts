@@ -1,6 +1,6 @@
 import { catalogue } from '../catalogue';
 
-export const agendaText = catalogue('agenda', {
+export const agendaText = catalogue({
   previousDay: { en: 'Previous day', es: 'Día anterior', pt: 'Dia anterior' },
   nextDay: { en: 'Next day', es: 'Día siguiente', pt: 'Próximo dia' },
   goToDay: { en: 'Go to a day', es: 'Ir a un día', pt: 'Ir para um dia' },

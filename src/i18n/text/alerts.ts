@@ -1,6 +1,6 @@
 import { catalogue } from '../catalogue';
 
-export const alertText = catalogue('alerts', {
+export const alertText = catalogue({
   listed: {
     en: ['{{count}} appointment tomorrow: {{list}}', '{{count}} appointments tomorrow: {{list}}'],
     es: ['{{count}} cita mañana: {{list}}', '{{count}} citas mañana: {{list}}'],

@@ -1,6 +1,6 @@
 import { catalogue } from '../catalogue';
 
-export const backupText = catalogue('backup', {
+export const backupText = catalogue({
   backup: { en: 'Backup', es: 'Copia de seguridad', pt: 'Backup' },
   exportBackup: { en: 'Export backup', es: 'Exportar copia de seguridad', pt: 'Exportar backup' },
   restoreBackup: {

@@ -1,6 +1,6 @@
 import { catalogue } from '../catalogue';
 
-export const bookingText = catalogue('booking', {
+export const bookingText = catalogue({
   appointment: { en: 'Appointment', es: 'Cita', pt: 'Agendamento' },
   editAppointment: { en: 'Edit appointment', es: 'Editar cita', pt: 'Editar agendamento' },
   when: { en: 'When', es: 'Cuándo', pt: 'Quando' },

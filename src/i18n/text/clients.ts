@@ -1,6 +1,6 @@
 import { catalogue } from '../catalogue';
 
-export const clientText = catalogue('clients', {
+export const clientText = catalogue({
   addClient: { en: 'Add a client', es: 'Añadir un cliente', pt: 'Adicionar cliente' },
   editClient: { en: 'Edit client', es: 'Editar cliente', pt: 'Editar cliente' },
   importContacts: { en: 'Import contacts', es: 'Importar contactos', pt: 'Importar contatos' },

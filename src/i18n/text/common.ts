@@ -1,6 +1,6 @@
 import { catalogue } from '../catalogue';
 
-export const commonText = catalogue('common', {
+export const commonText = catalogue({
   add: { en: 'Add', es: 'Añadir', pt: 'Adicionar' },
   back: { en: 'Back', es: 'Atrás', pt: 'Voltar' },
   cancel: { en: 'Cancel', es: 'Cancelar', pt: 'Cancelar' },

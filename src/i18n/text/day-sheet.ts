@@ -1,6 +1,6 @@
 import { catalogue } from '../catalogue';
 
-export const daySheetText = catalogue('daySheet', {
+export const daySheetText = catalogue({
   day: { en: 'Day', es: 'Día', pt: 'Dia' },
   nothingBooked: { en: 'Nothing booked', es: 'Sin citas', pt: 'Nada agendado' },
   dayOff: { en: 'Day off', es: 'Día libre', pt: 'Dia de folga' },

@@ -1,6 +1,6 @@
 import { catalogue } from '../catalogue';
 
-export const dueBackText = catalogue('dueBack', {
+export const dueBackText = catalogue({
   dueBack: { en: 'Due back', es: 'Les toca volver', pt: 'Hora de voltar' },
   whoIsDue: {
     en: 'Regulars who are overdue and have nothing booked, by what they spent in the last year.',

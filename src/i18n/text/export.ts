@@ -1,6 +1,6 @@
 import { catalogue } from '../catalogue';
 
-export const exportText = catalogue('export', {
+export const exportText = catalogue({
   clientsHint: {
     en: 'Name, phone, notes and rating',
     es: 'Nombre, teléfono, notas y valoración',

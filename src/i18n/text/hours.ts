@@ -1,6 +1,6 @@
 import { catalogue } from '../catalogue';
 
-export const hoursText = catalogue('hours', {
+export const hoursText = catalogue({
   workingHours: { en: 'Working hours', es: 'Horario', pt: 'Expediente' },
   wholeShop: { en: 'Whole shop', es: 'Toda la barbería', pt: 'Toda a barbearia' },
   ownHours: { en: 'Has their own hours', es: 'Tiene su propio horario', pt: 'Tem horário próprio' },

@@ -3,7 +3,7 @@ import { catalogue } from '../catalogue';
 import type { Format } from '../format';
 import type { Translate } from '../translate';
 
-export const importFaultText = catalogue('importFaults', {
+export const importFaultText = catalogue({
   empty: {
     en: 'This file is empty: it holds no clients or events.',
     es: 'Este archivo está vacío: no contiene clientes ni eventos.',
@@ -109,6 +109,6 @@ export const importFaultText = catalogue('importFaults', {
 
 export const explainFault = (
   { code, where }: FileFault,
-  t: Translate<typeof importFaultText.entries>,
+  t: Translate<typeof importFaultText>,
   format: Pick<Format, 'number'>,
 ): string => t(code, { where, megabytes: MAX_FILE_MB, records: format.number(MAX_RECORDS) });

@@ -1,6 +1,6 @@
 import { catalogue } from '../catalogue';
 
-export const importText = catalogue('import', {
+export const importText = catalogue({
   csv: { en: 'Client list (.csv)', es: 'Lista de clientes (.csv)', pt: 'Lista de clientes (.csv)' },
   csvHint: {
     en: 'From Fresha, Square, Booksy, Google, Outlook or your own spreadsheet',

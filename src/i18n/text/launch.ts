@@ -1,6 +1,6 @@
 import { catalogue } from '../catalogue';
 
-export const launchText = catalogue('launch', {
+export const launchText = catalogue({
   unknown: { en: 'Something went wrong', es: 'Algo ha fallado', pt: 'Algo deu errado' },
   untouched: {
     en: 'Your appointments and clients have not been touched.',

@@ -1,6 +1,6 @@
 import { catalogue } from '../catalogue';
 
-export const mergeText = catalogue('merge', {
+export const mergeText = catalogue({
   title: { en: 'Merge clients', es: 'Unir clientes', pt: 'Juntar clientes' },
   likely: { en: 'Likely duplicates', es: 'Posibles duplicados', pt: 'Possíveis duplicados' },
   noneLikely: {

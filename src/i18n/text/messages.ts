@@ -1,6 +1,6 @@
 import { catalogue } from '../catalogue';
 
-export const messageText = catalogue('messages', {
+export const messageText = catalogue({
   // These four are templates, with the same tokens as the owner's own.
   reminder: {
     en: 'Hi {name}, just a reminder of your {service} on {date} at {time}. See you then!',

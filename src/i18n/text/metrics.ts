@@ -1,8 +1,6 @@
 import { catalogue } from '../catalogue';
 
-export const metricsText = catalogue('metrics', {
-  period: { en: 'Period', es: 'Periodo', pt: 'Período' },
-  week: { en: 'Week', es: 'Semana', pt: 'Semana' },
+export const metricsText = catalogue({
   month: { en: 'Month', es: 'Mes', pt: 'Mês' },
   quarter: { en: 'Quarter', es: 'Trimestre', pt: 'Trimestre' },
   year: { en: 'Year', es: 'Año', pt: 'Ano' },
@@ -22,19 +20,19 @@ export const metricsText = catalogue('metrics', {
   topServices: { en: 'Top services', es: 'Servicios más pedidos', pt: 'Serviços mais pedidos' },
   topClients: { en: 'Top clients', es: 'Mejores clientes', pt: 'Melhores clientes' },
   doneCount: {
-    en: ['{{figure}} appointment', '{{figure}} appointments'],
-    es: ['{{figure}} cita', '{{figure}} citas'],
-    pt: ['{{figure}} atendimento', '{{figure}} atendimentos'],
+    en: ['{{number}} appointment', '{{number}} appointments'],
+    es: ['{{number}} cita', '{{number}} citas'],
+    pt: ['{{number}} agendamento', '{{number}} agendamentos'],
   },
   timesCount: {
-    en: ['{{figure}} time', '{{figure}} times'],
-    es: ['{{figure}} vez', '{{figure}} veces'],
-    pt: ['{{figure}} vez', '{{figure}} vezes'],
+    en: ['{{number}} time', '{{number}} times'],
+    es: ['{{number}} vez', '{{number}} veces'],
+    pt: ['{{number}} vez', '{{number}} vezes'],
   },
   visitCount: {
-    en: ['{{figure}} visit', '{{figure}} visits'],
-    es: ['{{figure}} visita', '{{figure}} visitas'],
-    pt: ['{{figure}} visita', '{{figure}} visitas'],
+    en: ['{{number}} visit', '{{number}} visits'],
+    es: ['{{number}} visita', '{{number}} visitas'],
+    pt: ['{{number}} visita', '{{number}} visitas'],
   },
   nothingDone: {
     en: 'No completed appointments in this period.',
@@ -56,16 +54,16 @@ export const metricsText = catalogue('metrics', {
   partOf: { en: '{{part}} of {{whole}}', es: '{{part}} de {{whole}}', pt: '{{part}} de {{whole}}' },
   newClients: { en: 'New clients', es: 'Clientes nuevos', pt: 'Clientes novos' },
   returningCount: {
-    en: ['{{figure}} returning', '{{figure}} returning'],
-    es: ['{{figure}} que repite', '{{figure}} que repiten'],
-    pt: ['{{figure}} recorrente', '{{figure}} recorrentes'],
+    en: ['{{number}} returning', '{{number}} returning'],
+    es: ['{{number}} que repite', '{{number}} que repiten'],
+    pt: ['{{number}} recorrente', '{{number}} recorrentes'],
   },
 
   unmarked: { en: 'Still unmarked', es: 'Sin marcar', pt: 'Em aberto' },
   unmarkedCount: {
     en: ['{{count}} past appointment unmarked', '{{count}} past appointments unmarked'],
     es: ['{{count}} cita pasada sin marcar', '{{count}} citas pasadas sin marcar'],
-    pt: ['{{count}} atendimento em aberto', '{{count}} atendimentos em aberto'],
+    pt: ['{{count}} agendamento em aberto', '{{count}} agendamentos em aberto'],
   },
   markAllDone: {
     en: ['Mark it done', 'Mark all {{count}} done'],
@@ -81,7 +79,6 @@ export const metricsText = catalogue('metrics', {
   backToMetrics: { en: 'Back to Metrics', es: 'Volver a Métricas', pt: 'Voltar às Métricas' },
 
   payday: { en: 'Payday', es: 'Liquidación', pt: 'Acerto' },
-  appointments: { en: 'Appointments', es: 'Citas', pt: 'Atendimentos' },
   commission: { en: 'Commission', es: 'Comisión', pt: 'Comissão' },
   noRate: {
     en: 'No rate on {{amount}}',

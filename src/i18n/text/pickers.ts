@@ -1,6 +1,6 @@
 import { catalogue } from '../catalogue';
 
-export const pickerText = catalogue('pickers', {
+export const pickerText = catalogue({
   previousMonth: { en: 'Previous month', es: 'Mes anterior', pt: 'Mês anterior' },
   nextMonth: { en: 'Next month', es: 'Mes siguiente', pt: 'Próximo mês' },
   hour: { en: 'Hour', es: 'Hora', pt: 'Hora' },

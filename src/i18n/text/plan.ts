@@ -1,6 +1,6 @@
 import { catalogue } from '../catalogue';
 
-export const planText = catalogue('plan', {
+export const planText = catalogue({
   plan: { en: 'Plan', es: 'Plan', pt: 'Plano' },
   free: { en: 'Free', es: 'Gratis', pt: 'Grátis' },
   pro: { en: 'Pro', es: 'Pro', pt: 'Pro' },

@@ -1,6 +1,6 @@
 import { catalogue } from '../catalogue';
 
-export const privacyText = catalogue('privacy', {
+export const privacyText = catalogue({
   promise: {
     en: 'Your book stays on this phone.',
     es: 'Tu agenda se queda en este teléfono.',

@@ -1,7 +1,7 @@
 import type { RefusalCode } from '../../domain/refusal';
 import { catalogue, type Entry } from '../catalogue';
 
-export const refusalText = catalogue('refusals', {
+export const refusalText = catalogue({
   required: { en: 'Fill this in.', es: 'Rellena este campo.', pt: 'Preencha este campo.' },
   tooLong: {
     en: 'This text is too long. Shorten it.',

@@ -1,6 +1,6 @@
 import { catalogue } from '../catalogue';
 
-export const sendText = catalogue('send', {
+export const sendText = catalogue({
   title: { en: 'Send messages', es: 'Mensajes', pt: 'Mensagens' },
   position: {
     en: '{{number}} of {{total}}',

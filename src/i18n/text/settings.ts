@@ -1,6 +1,6 @@
 import { catalogue } from '../catalogue';
 
-export const settingsText = catalogue('settings', {
+export const settingsText = catalogue({
   shop: { en: 'Shop', es: 'Barbería', pt: 'Barbearia' },
   shopName: { en: 'Shop name', es: 'Nombre de la barbería', pt: 'Nome da barbearia' },
   ownerPhone: { en: 'Your phone', es: 'Tu teléfono', pt: 'Seu telefone' },

@@ -1,6 +1,6 @@
 import { catalogue } from '../catalogue';
 
-export const shareText = catalogue('share', {
+export const shareText = catalogue({
   title: { en: 'Share & Requests', es: 'Enlace y solicitudes', pt: 'Link e pedidos' },
   defaultRequest: {
     en: "Hi, I'd like to book an appointment.",

@@ -1,6 +1,6 @@
 import { catalogue } from '../catalogue';
 
-export const templateText = catalogue('templates', {
+export const templateText = catalogue({
   messagingApp: { en: 'Messaging app', es: 'App de mensajería', pt: 'App de mensagens' },
   inUse: { en: 'Reminder in use', es: 'Recordatorio en uso', pt: 'Lembrete em uso' },
   newTemplate: { en: 'New template', es: 'Nueva plantilla', pt: 'Novo modelo' },

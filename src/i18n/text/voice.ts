@@ -1,6 +1,6 @@
 import { catalogue } from '../catalogue';
 
-export const voiceText = catalogue('voice', {
+export const voiceText = catalogue({
   listening: { en: 'Listening…', es: 'Escuchando…', pt: 'Ouvindo…' },
   prompt: {
     en: 'Say who, when and what',

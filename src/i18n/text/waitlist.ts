@@ -1,6 +1,6 @@
 import { catalogue } from '../catalogue';
 
-export const waitlistText = catalogue('waitlist', {
+export const waitlistText = catalogue({
   waitlist: { en: 'Waitlist', es: 'Lista de espera', pt: 'Lista de espera' },
   addToWaitlist: { en: 'Add to waitlist', es: 'Poner en espera', pt: 'Pôr na lista de espera' },
   waitingCount: {

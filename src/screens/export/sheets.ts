@@ -10,7 +10,7 @@ import type { Translate } from '../../i18n/translate';
 
 interface Writing {
   book: Book;
-  t: Translate<typeof exportText.entries>;
+  t: Translate<typeof exportText>;
   addRows: AddRows;
 }
 

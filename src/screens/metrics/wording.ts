@@ -30,7 +30,7 @@ interface Wording {
 const NO_FIGURE = '—';
 
 function createWording(
-  t: Translate<typeof metricsText.entries>,
+  t: Translate<typeof metricsText>,
   format: Format,
   thisYear: number,
 ): Wording {
@@ -54,7 +54,7 @@ function createWording(
 
     title: (period) => capitalised(self.period(period)),
 
-    counted: (key, count) => t(key, { count, figure: format.number(count) }),
+    counted: (key, count) => t(key, { count, number: format.number(count) }),
 
     share: (part, whole) =>
       whole === 0 ? NO_FIGURE : percent(Math.round((part * 1000) / whole) / 10),
