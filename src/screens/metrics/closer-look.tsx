@@ -6,7 +6,7 @@ import type { Metrics } from '../../book/metrics';
 import { metricsText } from '../../i18n/text/metrics';
 import { useText } from '../../i18n/use-text';
 import { Column, Inline, Rule, Section } from '../../ui/layout';
-import { Text } from '../../ui/text';
+import { Hint, Text } from '../../ui/text';
 import { useRead } from '../shared/book';
 import { useToday } from '../shared/clock';
 import { useFormat } from '../shared/shop';
@@ -17,9 +17,7 @@ function Figure({ label, value, detail }: Record<'label' | 'value' | 'detail', s
     <Column accessible style={styles.figure}>
       <Text variant="caption">{label}</Text>
       <Text variant="title">{value}</Text>
-      <Text variant="caption" tone="muted">
-        {detail}
-      </Text>
+      <Hint>{detail}</Hint>
     </Column>
   );
 }

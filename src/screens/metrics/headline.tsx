@@ -3,7 +3,7 @@ import type { Comparison, Metrics } from '../../book/metrics';
 import { metricsText } from '../../i18n/text/metrics';
 import { useText } from '../../i18n/use-text';
 import { Column, Inline } from '../../ui/layout';
-import { Text } from '../../ui/text';
+import { Hint, Text } from '../../ui/text';
 import { space } from '../../ui/theme';
 import { useFormat } from '../shared/shop';
 import { useWording } from './wording';
@@ -13,13 +13,11 @@ function Change({ revenue, previous }: Comparison): ReactNode {
   const wording = useWording();
   return (
     <Inline accessible style={{ alignItems: 'flex-start' }}>
-      <Text variant="caption" tone="muted" grow>
+      <Hint grow>
         <Text variant="label">{wording.change(revenue, previous.revenue)}</Text>{' '}
         {t('against', { period: wording.period(previous) })}
-      </Text>
-      <Text variant="caption" tone="muted">
-        {useFormat().money(previous.revenue)}
-      </Text>
+      </Hint>
+      <Hint>{useFormat().money(previous.revenue)}</Hint>
     </Inline>
   );
 }

@@ -6,14 +6,13 @@ import type { Period } from '../../domain/periods';
 import { metricsText } from '../../i18n/text/metrics';
 import { useText } from '../../i18n/use-text';
 import { Button } from '../../ui/button';
-import { ChipStrip } from '../../ui/chip';
 import { Column, Inline, Section } from '../../ui/layout';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
 import { useRead } from '../shared/book';
-import { DateChip } from '../shared/date-picker';
+import { RangeChips } from '../shared/range-chips';
 import { useFormat } from '../shared/shop';
 import { NothingDone } from './nothing-done';
 import { PeriodPicker } from './period-picker';
@@ -38,18 +37,9 @@ export function PaydayScreen(): ReactNode {
   return (
     <Screen title={t('payday')} footer={footer}>
       <PeriodPicker period={period} onChange={setPeriod} />
-      <ChipStrip>
-        <DateChip
-          label={t('from')}
-          value={from}
-          onChange={(day) => setPeriod({ unit: null, from: day, to: Math.max(day, to) })}
-        />
-        <DateChip
-          label={t('until')}
-          value={to}
-          onChange={(day) => setPeriod({ unit: null, from: Math.min(day, from), to: day })}
-        />
-      </ChipStrip>
+      <Column inset>
+        <RangeChips value={period} onChange={(days) => setPeriod({ unit: null, ...days })} />
+      </Column>
       {statements?.length === 0 && <NothingDone />}
       {!!statements?.length && (
         <>

@@ -1,36 +1,40 @@
-import { LegendList } from '@legendapp/list/react-native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import type { Scope } from '../../book/scope';
+import type { Operation } from '../../book/tx';
 import type { Period } from '../../domain/periods';
 import { Section } from '../../ui/layout';
-import { FLOATING_CLEARANCE } from '../../ui/screen';
+import { List } from '../../ui/list';
+import { useRead } from '../shared/book';
 import { useWording } from './wording';
 
 interface PeriodListProps<Item> {
-  period: Period;
-  items: Item[];
+  scope: Scope & Period;
+  query: Operation<Scope & { limit: number }, Item[]>;
   row: (item: Item) => ReactNode;
-  onEndReached: () => void;
+  empty: ReactNode;
 }
 
-export const FIRST_PAGE = 100;
+const FIRST_PAGE = 100;
 
+/** A period's appointments, with more read as the end comes near. */
 export function PeriodList<Item extends { id: string }>({
-  period,
-  items,
+  scope,
+  query,
   row,
-  onEndReached,
+  empty,
 }: PeriodListProps<Item>): ReactNode {
+  const wording = useWording();
+  const [limit, setLimit] = useState(FIRST_PAGE);
+  const items = useRead(query, { ...scope, limit }, { follows: 'clock', keepPrevious: true });
+  if (!items) return null;
+  if (items.length === 0) return empty;
   return (
-    <LegendList
+    <List
       data={items}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => row(item)}
-      recycleItems
-      estimatedItemSize={64}
-      onEndReached={onEndReached}
-      ListHeaderComponent={<Section title={useWording().title(period)}>{null}</Section>}
-      contentContainerStyle={{ paddingBottom: FLOATING_CLEARANCE }}
-      style={{ flex: 1 }}
+      onEndReached={() => items.length === limit && setLimit(limit * 3)}
+      ListHeaderComponent={<Section title={wording.title(scope)} />}
     />
   );
 }

@@ -10,7 +10,7 @@ import { useText } from '../../i18n/use-text';
 import { IconButton } from '../../ui/button';
 import { Column, Inline, Rule } from '../../ui/layout';
 import { Dot } from '../../ui/marks';
-import { Text } from '../../ui/text';
+import { Hint, Text } from '../../ui/text';
 import { space } from '../../ui/theme';
 import { useFormat } from '../shared/shop';
 import { openScoped } from './scope-route';
@@ -35,22 +35,17 @@ function Entry({ label, detail, amount, variant }: EntryProps): ReactNode {
           {useFormat().money(amount)}
         </Text>
       </Inline>
-      {!!detail && (
-        <Text variant="caption" tone="muted">
-          {detail}
-        </Text>
-      )}
+      {!!detail && <Hint>{detail}</Hint>}
     </Column>
   );
 }
 
-export function BarberStatement({
-  statement,
-  period,
-}: {
+interface StatementProps {
   statement: Statement;
   period: Period;
-}): ReactNode {
+}
+
+export function BarberStatement({ statement, period }: StatementProps): ReactNode {
   const t = useText(metricsText);
   const wording = useWording();
   const share = useShareStatements(period);
