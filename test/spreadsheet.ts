@@ -6,6 +6,7 @@ import { translator } from '../src/i18n/translate';
 export async function exported(shop, locale, write, ...more) {
   let text = '';
   const addRows = startSpreadsheet(locale, (piece) => (text += piece));
-  await write({ book: shop.book, t: translator(exportText, locale.slice(0, 2)), addRows }, ...more);
+  const t = translator(exportText, locale.slice(0, 2));
+  await write({ book: shop.book, phone: shop, t, addRows }, ...more);
   return text;
 }

@@ -3,7 +3,7 @@ import type { Book } from '../book';
 import type { Tx } from '../tx';
 import { FORMAT, LISTS, SETTINGS, VERSION, type Part } from './format';
 import { countRows, eachPage } from './pages';
-import { readFile, SCRATCH, takeSnapshot, withScratch, type Phone } from './scratch';
+import { querySnapshot, type Phone } from './scratch';
 
 interface Output {
   append: (text: string) => void;
@@ -39,7 +39,4 @@ async function writeBackup(tx: Tx, { append, onProgress }: Output): Promise<void
 
 /** Writes the book as it stood at one moment, whatever is saved meanwhile. */
 export const exportBackup = (phone: Phone, book: Book, output: Output): Promise<void> =>
-  withScratch(phone.storage, async () => {
-    await takeSnapshot(phone.storage, book.read);
-    await readFile(phone, SCRATCH, (snapshot) => writeBackup(snapshot, output));
-  });
+  querySnapshot(phone, book.read, (snapshot) => writeBackup(snapshot, output));

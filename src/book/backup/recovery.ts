@@ -2,7 +2,7 @@ import { BOOK_FILE } from '../../ports/storage';
 import { NewerBook, versionOf } from '../migrations';
 import type { Tx } from '../tx';
 import { listCopies, nameFor, type Copy } from './copies';
-import { filesOf, readFile, SCRATCH, withScratch, type Phone } from './scratch';
+import { filesOf, queryFile, SCRATCH, withScratch, type Phone } from './scratch';
 
 export class DamagedBook extends Error {}
 
@@ -29,7 +29,7 @@ export async function checkSound(tx: Tx): Promise<void> {
 
 export async function latestSoundCopy(phone: Phone): Promise<Copy | null> {
   for (const copy of await listCopies(phone)) {
-    const [check] = await Promise.allSettled([readFile(phone, copy.name, checkSound)]);
+    const [check] = await Promise.allSettled([queryFile(phone, copy.name, checkSound)]);
     if (check.status === 'fulfilled') return copy;
   }
   return null;

@@ -10,7 +10,7 @@ import { keepCopy, pruneCopies, type Copy } from './copies';
 import { countRows, eachPage, PAGE_ROWS, type Table } from './pages';
 import type { Backup } from './read';
 import { checkSound } from './recovery';
-import { readFile, SCRATCH, withScratch, type Phone } from './scratch';
+import { queryFile, SCRATCH, withScratch, type Phone } from './scratch';
 
 /** A backup or a copy, as the records that are to replace the book's. */
 interface Source {
@@ -86,7 +86,7 @@ export const readCopy = <Output>(
 ): Promise<Output> =>
   withScratch(phone.storage, async () => {
     await phone.storage.copy(copy.name, SCRATCH);
-    return readFile(phone, SCRATCH, async (old) => {
+    return queryFile(phone, SCRATCH, async (old) => {
       await checkSound(old);
       await migrate(old);
       return query(old);

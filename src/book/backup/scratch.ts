@@ -47,7 +47,7 @@ export async function takeSnapshot(storage: Storage, turn: Turn): Promise<void> 
   await turn(copy);
 }
 
-export async function readFile<Output>(
+export async function queryFile<Output>(
   { storage, system }: Phone,
   name: string,
   query: (tx: Tx) => Promise<Output>,
@@ -59,3 +59,14 @@ export async function readFile<Output>(
     await db.close();
   }
 }
+
+/** For a long read, which sees the book at one moment and holds up no booking. */
+export const querySnapshot = <Output>(
+  phone: Phone,
+  turn: Turn,
+  query: (tx: Tx) => Promise<Output>,
+): Promise<Output> =>
+  withScratch(phone.storage, async () => {
+    await takeSnapshot(phone.storage, turn);
+    return queryFile(phone, SCRATCH, query);
+  });

@@ -19,6 +19,7 @@ import { Hint } from '../../ui/text';
 import { useBook, useRead } from '../shared/book';
 import { useToday } from '../shared/clock';
 import { usePace } from '../shared/pace';
+import { usePorts } from '../shared/ports';
 import { RangeChips } from '../shared/range-chips';
 import { useFormat } from '../shared/shop';
 import { useShareSpreadsheet } from '../shared/spreadsheet';
@@ -44,6 +45,7 @@ export function ExportScreen(): ReactNode {
   const t = useText(exportText);
   const title = useText(settingsText)('exportCsv');
   const book = useBook();
+  const phone = usePorts();
   const format = useFormat();
   const today = useToday();
   const share = useShareSpreadsheet();
@@ -62,8 +64,8 @@ export function ExportScreen(): ReactNode {
     const dated = subject === 'clients' || period === 'everything' ? [today] : [days.from, days.to];
     return share([t(subject).toLowerCase(), ...dated.map(isoDay)].join('_'), (addRows) =>
       subject === 'clients'
-        ? writeClients({ book, t, addRows })
-        : runPaced((pace) => writeAppointments({ book, t, addRows }, days, pace)),
+        ? writeClients({ book, phone, t, addRows })
+        : runPaced((pace) => writeAppointments({ book, phone, t, addRows }, days, pace)),
     );
   }
 

@@ -1,9 +1,12 @@
+import { loadSample } from '../../../dev/sample/load';
+import { SIZES } from '../../../dev/sample/sizes';
 import { candidatesIn } from '../../../test/import-files';
 import { openShop } from '../../../test/shop';
 import { exported } from '../../../test/spreadsheet';
 import { day } from '../../../test/system';
 import { allClients } from '../../book/export';
 import { importClients } from '../../book/import/clients';
+import { LAST_DAY } from '../../domain/schemas';
 import { writeAppointments, writeClients } from './sheets';
 
 const TODAY = { from: day('2027-01-14'), to: day('2027-01-14') };
@@ -58,4 +61,22 @@ test('appointments that share a start are each written once across pages', async
   for (let index = 0; index < 510; index++) await shop.appointment('10:00', { notes: `n${index}` });
   const notes = (await exported(shop, 'en-GB', writeAppointments, TODAY)).match(/n\d+/g);
   expect([notes.length, new Set(notes).size]).toEqual([510, 510]);
+});
+
+test('a booking made during a long export neither waits for it nor changes it', async () => {
+  const shop = await openShop();
+  await shop.book.replace(loadSample, SIZES.sample);
+  const [{ barberId, count }] = await shop.sql(
+    'SELECT barberId, count(*) AS count FROM appointments',
+  );
+  const bookMeanwhile = () => shop.appointment('10:00', { barberId, notes: 'Meanwhile' });
+  const text = await exported(
+    shop,
+    'en-GB',
+    writeAppointments,
+    { from: 0, to: LAST_DAY },
+    bookMeanwhile,
+  );
+  expect(text.match(/\r\n\d/g)).toHaveLength(count);
+  expect(text).not.toContain('Meanwhile');
 });

@@ -1,6 +1,8 @@
+import { querySnapshot, type Phone } from '../../book/backup/scratch';
 import type { Book } from '../../book/book';
-import { allClients, pageBookings } from '../../book/export';
+import { allClients, countBookings, pageBookings } from '../../book/export';
 import { readShop } from '../../book/shop';
+import type { Tx } from '../../book/tx';
 import type { Booking } from '../../domain/model';
 import { unpaced } from '../../domain/progress';
 import type { AddRows, Cell } from '../../domain/spreadsheet';
@@ -10,6 +12,7 @@ import type { Translate } from '../../i18n/translate';
 
 interface Writing {
   book: Book;
+  phone: Phone;
   t: Translate<typeof exportText>;
   addRows: AddRows;
 }
@@ -28,8 +31,11 @@ export async function writeClients({ book, t, addRows }: Writing): Promise<void>
   );
 }
 
+// More would keep the book from bookings for longer than a snapshot takes.
+const MOST_READ_IN_PLACE = 2000;
+
 export async function writeAppointments(
-  { book, t, addRows }: Writing,
+  { book, phone, t, addRows }: Writing,
   period: DayRange,
   pace = unpaced,
 ): Promise<void> {
@@ -60,11 +66,14 @@ export async function writeAppointments(
     [t('notes'), ({ notes }) => notes],
   ];
   addRows([columns.map(([header]) => header)]);
-  await book.read(pageBookings, {
-    ...period,
-    take(page, fraction) {
-      addRows(page.map((booking) => columns.map(([, cell]) => cell(booking))));
-      return pace(fraction);
-    },
-  });
+  const write = (tx: Tx): Promise<void> =>
+    pageBookings(tx, {
+      ...period,
+      take(page, fraction) {
+        addRows(page.map((booking) => columns.map(([, cell]) => cell(booking))));
+        return pace(fraction);
+      },
+    });
+  const isLong = (await book.read(countBookings, period)) > MOST_READ_IN_PLACE;
+  await (isLong ? querySnapshot(phone, book.read, write) : book.read(write));
 }
