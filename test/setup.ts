@@ -1,3 +1,5 @@
 import fc from 'fast-check';
+import { removeScratchFolders } from './storage';
 
 fc.configureGlobal({ seed: 2027 });
+afterAll(removeScratchFolders);

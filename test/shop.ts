@@ -2,11 +2,11 @@ import { bookAppointment, setStatus } from '../src/book/appointments';
 import { addBarber } from '../src/book/barbers';
 import { addClient } from '../src/book/clients';
 import { openBook } from '../src/book/open';
+import { saveBillingStatus } from '../src/book/plan';
 import { addService } from '../src/book/services';
 import { readShop, updateSettings } from '../src/book/shop';
 import { lineOf } from '../src/domain/lines';
 import { BARBER_COLORS } from '../src/domain/model';
-import { grantPro } from './plan';
 import { testStorage } from './storage';
 import { testSystem, time, wall } from './system';
 
@@ -39,7 +39,7 @@ export async function openShop({ file = undefined, storage = testStorage(file), 
           breaks: breaks.map(([start, end]) => ({ start: time(start), end: time(end) })),
         }),
       }),
-    goPro: () => run(grantPro),
+    goPro: () => run(saveBillingStatus, { pro: true, trialEnds: null }),
     barber: (name, more = {}) => run(addBarber, { name, color: BARBER_COLORS[1], ...more }),
     client: (name, more = {}) => run(addClient, { name, ...more }),
     /** Gives the service as a line, ready to book. The price is in whole money, as typed. */

@@ -1,10 +1,20 @@
 import { copyFileSync, mkdtempSync, readdirSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import { rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import { BOOK_FILE } from '../src/ports/storage';
 import { openSqlite } from './database';
 
-export const scratchFolder = () => mkdtempSync(join(tmpdir(), 'barber-'));
+const folders = [];
+
+export function scratchFolder() {
+  folders.push(mkdtempSync(join(tmpdir(), 'barber-')));
+  return folders.at(-1);
+}
+
+/** Windows keeps a folder whose database is still open, which is no reason to fail a test. */
+export const removeScratchFolders = () =>
+  Promise.allSettled(folders.splice(0).map((folder) => rm(folder, { recursive: true })));
 
 /**
  * A book in memory, or in `file` when it must outlive its connection. `db` is the book's latest

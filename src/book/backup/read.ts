@@ -9,7 +9,7 @@ import { stamp } from './fields';
 import { FORMAT, LISTS, OPTIONAL_LISTS, SETTINGS, VERSION, type Part } from './format';
 import type { Table } from './pages';
 import { parseInPieces } from './parse-in-pieces';
-import type { Tally } from './tally';
+import type { BookTally } from './tally';
 
 export const MAX_BACKUP_MB = 250;
 
@@ -23,7 +23,7 @@ export interface Backup {
   madeAt: Instant;
   settings: Partial<Settings>;
   rows: Partial<Record<Table, object[]>>;
-  tally: Tally;
+  tally: BookTally;
 }
 
 function fault(kind: BackupFault, place: string, value: unknown): BadBackup {
@@ -101,7 +101,7 @@ export async function readBackup(picked: PickedFile, onProgress: OnProgress): Pr
   }
 
   const { barbers = [], services = [], clients = [], appointments = [] } = rows;
-  const tally: Tally = {
+  const tally: BookTally = {
     appointments: appointments.length,
     clients: clients.filter(({ deleted }) => !deleted).length,
     services: services.filter(({ active }) => active).length,

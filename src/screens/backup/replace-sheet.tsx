@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import type { Tally } from '../../book/backup/tally';
+import type { BookTally } from '../../book/backup/tally';
 import { dayOf, type Instant } from '../../domain/time';
 import { wallAt } from '../../domain/zone';
 import { backupText } from '../../i18n/text/backup';
@@ -16,8 +16,8 @@ const KINDS = ['appointments', 'clients', 'services', 'barbers'] as const;
 
 interface ReplaceSheetProps {
   madeAt: Instant;
-  now: Tally;
-  after: Tally;
+  now: BookTally;
+  after: BookTally;
   answer: (replace: true | null) => void;
 }
 

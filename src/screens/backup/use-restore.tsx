@@ -2,7 +2,7 @@ import type { Copy } from '../../book/backup/copies';
 import { BadBackup } from '../../book/backup/fault';
 import { MAX_BACKUP_MB, readBackup } from '../../book/backup/read';
 import { goBackTo, readCopy, restoreBackup } from '../../book/backup/restore';
-import { tallyBook, type Tally } from '../../book/backup/tally';
+import { tallyBook, type BookTally } from '../../book/backup/tally';
 import { readSettings } from '../../book/shop';
 import type { OnProgress } from '../../domain/progress';
 import type { Instant } from '../../domain/time';
@@ -36,7 +36,7 @@ export function useRestore(): Restore {
   }
 
   async function offer(
-    { madeAt, tally }: { madeAt: Instant; tally: Tally },
+    { madeAt, tally }: { madeAt: Instant; tally: BookTally },
     replace: (onProgress: OnProgress) => Promise<void>,
   ): Promise<void> {
     const now = await book.read(tallyBook);

@@ -1,5 +1,5 @@
 /** The two parts of the message that the app writes. */
-export interface Written {
+export interface Parts {
   heading: string;
   times: string;
 }
@@ -7,13 +7,13 @@ export interface Written {
 /** The owner's text, and what the app had written when they typed it. */
 export interface Edit {
   text: string;
-  over: Written;
+  over: Parts;
 }
 
-export const unedited = (over: Written): Edit => ({ text: `${over.heading}\n${over.times}`, over });
+export const unedited = (over: Parts): Edit => ({ text: `${over.heading}\n${over.times}`, over });
 
 /** Brings each part that the owner left whole up to date, and keeps their words around it. */
-export function refreshed(edit: Edit, written: Written): Edit {
+export function refreshed(edit: Edit, written: Parts): Edit {
   let { text, over } = edit;
   for (const part of ['heading', 'times'] as const) {
     const start = `\n${text}\n`.indexOf(`\n${over[part]}\n`);
