@@ -97,7 +97,8 @@ export async function* play(
       if (input === undefined) continue;
       taken++;
       const refusal = await take(shop, ref, step, input, attempt).catch((cause) => {
-        const place = `Seed ${seed}, step ${taken}: ${step.name}(${shown(input)})`;
+        const given = inspect(input, { depth: 6, maxStringLength: 70 });
+        const place = `Seed ${seed}, step ${taken}: ${step.name}(${given})`;
         throw new Error(`${place}\n${cause.message}`, { cause });
       });
       yield { step, refusal, shop };

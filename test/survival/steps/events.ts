@@ -42,7 +42,11 @@ export const eventSteps = [
     'restoreBackup',
     (any, { backups }) => any.pick(backups),
     (shop, { text }) => restoreText(shop, text),
-    restore,
+    (ref, backup) => {
+      restore(ref, backup);
+      const traces = { lastMessagedAt: null, snoozedUntil: null };
+      ref.changeAll('clients', ({ deleted }) => deleted, traces);
+    },
   ),
   event('keepDailyCopy', noInput, (shop) => keepDailyCopy(shop, shop.book.read)),
   event(
