@@ -5,7 +5,7 @@ import { existsSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { seeded } from '../../dev/sample/random';
 import { listCopies } from '../../src/book/backup/copies';
-import { readFile } from '../../src/book/backup/scratch';
+import { queryFile } from '../../src/book/backup/scratch';
 import { updateSettings } from '../../src/book/shop';
 import { scratchFolder, testStorage } from '../storage';
 import { openSeededShop, play } from './sequence';
@@ -70,7 +70,7 @@ test.each(kills)(
     const shop = await openSeededShop(kill.seed, testStorage(file));
     expect(await rightBooks(kill.seed, acknowledged)).toContainEqual(shop.tables());
     for (const { name } of [{ name: 'book.db' }, ...(await listCopies(shop))]) {
-      const verdict = await readFile(shop, name, (tx) => tx.all('PRAGMA integrity_check'));
+      const verdict = await queryFile(shop, name, (tx) => tx.all('PRAGMA integrity_check'));
       expect(verdict).toEqual([{ integrity_check: 'ok' }]);
     }
     await shop.book.write(updateSettings, { shopName: 'Open again' });
