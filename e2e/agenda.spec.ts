@@ -52,7 +52,7 @@ test('a bulk move lists its clashes first, and Undo takes all of it back', async
   await app.tap('+30 min');
   await app.tap('Move');
   await expect(app.text(/already taken/)).toHaveText([
-    'Thu 14 Jan, 11:00: This time is already taken by Caio (11:00–11:30)',
+    'Ben · Thu 14 Jan, 11:00: This time is already taken by Caio (11:00–11:30)',
   ]);
   expect(await savedAppointments(app)).toEqual(before);
   await app.tap('Save anyway');

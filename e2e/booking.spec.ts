@@ -180,3 +180,31 @@ test('a repeat lists its clashes and closed days, then changes or ends from any 
       '02-25 11:00 Ana booked',
     ]);
 });
+
+test('a double tap on a sheet’s Save does not reach Mark done behind it', async ({ app, page }) => {
+  await app.openWith(threeCuts('10:00', '11:00', '12:00'));
+  await app.tap(/· Ana ·/);
+  await app.tap('Add a note');
+  await app.type('Notes', 'Bring a photo');
+  await app.control('Save').tap({ trial: true });
+  // The clock stands still between the two taps, however slow this machine is.
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 5000));
+  await page.touchscreen.tap(260, 704);
+  await expect(app.control('Mark done')).toBeVisible();
+  await page.touchscreen.tap(262, 702);
+  await page.clock.resume();
+  await app.tap('Back');
+  expect(await savedAppointments(app)).toContain('01-14 10:00 Ana booked');
+});
+
+test('a number typed into the search becomes the new client’s phone, never their name', async ({
+  app,
+}) => {
+  await app.open();
+  await app.tap('New appointment');
+  await app.type('Client’s name or phone', '07400 123456');
+  await app.tap('Save');
+  await app.tap(/as a new client/);
+  await expect(app.control('Phone', 'textbox')).toHaveValue('07400 123456');
+  await expect(app.control('New client', 'textbox')).toHaveValue('');
+});

@@ -107,3 +107,10 @@ test('barbers and services in use are archived, unused ones go, and one barber s
     code: 'missing',
   });
 });
+
+test('an edit that leaves the services alone keeps a total that differs from them', async () => {
+  const id = await shop.appointment('10:00', { lines: [cut] });
+  await shop.sql('UPDATE appointments SET totalPrice = 1200');
+  await shop.run(editAppointment, { id, notes: 'Late' });
+  expect((await get(id)).totalPrice).toBe(1200);
+});

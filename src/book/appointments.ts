@@ -96,6 +96,8 @@ export async function editAppointment(tx: Tx, { id, ...changes }: Edit): Promise
   const samePlan = fields.start === saved.start && fields.clientId === saved.clientId;
   await update(tx, 'appointments', id, {
     ...fields,
+    // A restored total may differ from its lines, and stands until they change.
+    totalPrice: (changes.lines ? fields : saved).totalPrice,
     reminderSentAt: samePlan ? saved.reminderSentAt : null,
     updatedAt: tx.stamp,
   });

@@ -76,9 +76,6 @@ export async function outsideHours(tx: Tx, placements: readonly Placement[]): Pr
   });
 }
 
-export const isOutsideHours = async (tx: Tx, placement: Placement): Promise<boolean> =>
-  (await outsideHours(tx, [placement])).length > 0;
-
 export interface SlotQuery extends AvailabilityQuery {
   /** The services to fit. Absent means the shortest active service; empty means one slot step. */
   lines?: readonly Timing[];

@@ -20,7 +20,16 @@ test('bookings shift until the gaps have absorbed the delay', () => {
 });
 
 test('a cut that has overrun still counts as in the chair', () => {
-  expect(newStarts(day('10:00-10:30', '10:30-11:00'), '10:35', 15)).toEqual(['10:45']);
+  expect(newStarts(day('10:00-10:30', '10:40-11:10'), '10:35', 15)).toEqual(['10:45']);
+});
+
+test('an earlier unmarked booking changes nothing, and a client seated this minute stays put', () => {
+  const bookings = day('09:15-10:00', '10:20-10:50', '11:00-11:30');
+  expect([10, 15, 30].map((minutes) => newStarts(bookings, '10:20', minutes))).toEqual([
+    [],
+    ['11:05'],
+    ['11:20'],
+  ]);
 });
 
 test('with nobody in the chair the next client waits, unless a long gap comes first', () => {

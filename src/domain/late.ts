@@ -1,8 +1,10 @@
 import { busySpans, type Placement } from './busy';
 import type { WallTime } from './time';
 
-// Once the day has begun, an empty chair for longer than this absorbs any delay.
-const NEXT_CLIENT_WITHIN_MIN = 60;
+// After this long an unmarked booking is taken to be over, not overrunning.
+const OVERRUN_MIN = 30;
+// Once the day has begun, a chair that stays empty for longer than this absorbs any delay.
+const IDLE_MIN = 60;
 
 const freeAgain = (booking: Placement): WallTime => busySpans(booking).at(-1)?.end ?? booking.end;
 
@@ -15,16 +17,18 @@ export function delays<Item extends Placement>(
   now: WallTime,
   minutes: number,
 ): { booking: Item; by: number }[] {
-  const queue = bookings.filter(({ status, end }) => status === 'booked' && end + minutes > now);
-  const [first] = queue;
-  const dayBegun = bookings.some(({ start }) => start < now);
-  if (!first || (dayBegun && first.start > now + NEXT_CLIENT_WITHIN_MIN)) return [];
+  const booked = bookings.filter(({ status }) => status === 'booked');
+  const waiting = booked.filter(({ start }) => start > now);
+  const seated = booked.filter(({ start, end }) => start <= now && now < end + OVERRUN_MIN);
+  const [next] = waiting;
+  if (!next) return [];
+  const dayBegun = bookings.some(({ start }) => start <= now);
+  if (seated.length === 0 && dayBegun && next.start > now + IDLE_MIN) return [];
 
-  const inChair = first.start < now;
   const delayed = [];
-  let busyUntil = inChair ? freeAgain(first) : first.start;
+  let busyUntil = seated.length > 0 ? Math.max(...seated.map(freeAgain)) : next.start;
   let by = minutes;
-  for (const booking of queue.slice(inChair ? 1 : 0)) {
+  for (const booking of waiting) {
     by -= Math.max(0, booking.start - busyUntil);
     if (by <= 0) break;
     delayed.push({ booking, by });

@@ -23,3 +23,7 @@ export const clipped = (text: string, max: number): string => wellFormed(text.sl
 /** Each distinct part that is not empty, on its own line. */
 export const asLines = (parts: readonly (string | false | null | undefined)[]): string =>
   [...new Set(parts)].filter(Boolean).join('\n');
+
+/** Sorts what was typed into a search into a new client's name or phone. */
+export const nameOrPhone = (typed: string): { name: string; phone: string } =>
+  /^[\d\s+().-]+$/.test(typed) ? { name: '', phone: typed } : { name: typed, phone: '' };

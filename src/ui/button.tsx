@@ -59,6 +59,7 @@ export function IconButton({
   return (
     <Touchable
       {...props}
+      repeatable={!floating}
       aria-label={label}
       style={[styles.icon, useFill(kind), floating && [styles.floating, styles.large]]}
     >

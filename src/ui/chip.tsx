@@ -31,6 +31,7 @@ export function Chip({
   const tone = selected ? 'ground' : 'ink';
   return (
     <Touchable
+      repeatable
       role={role}
       aria-label={spoken}
       aria-checked={role === 'button' ? undefined : selected}

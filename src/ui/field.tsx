@@ -1,7 +1,7 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useEffect, useState, type ReactNode, type Ref } from 'react';
+import { AccessibilityInfo, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useText } from '../i18n/use-text';
 import { IconButton } from './button';
 import { Icon } from './icon';
@@ -54,6 +54,9 @@ function Input({
 }
 
 export function FieldError({ children }: { children: string | undefined }): ReactNode {
+  useEffect(() => {
+    if (children) AccessibilityInfo.announceForAccessibility(children);
+  }, [children]);
   if (!children) return null;
   return (
     <Text variant="label" tone="accent" role="alert">

@@ -1,6 +1,6 @@
 import { LegendList, type LegendListProps, type LegendListRef } from '@legendapp/list/react-native';
 import type { ReactNode, Ref } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 import { FLOATING_CLEARANCE } from './screen';
 
 const ROW_HEIGHT = 59;
@@ -13,7 +13,7 @@ export function List<Item>(props: LegendListProps<Item> & { ref?: Ref<LegendList
       estimatedItemSize={ROW_HEIGHT}
       drawDistance={2 * ROW_HEIGHT}
       maintainVisibleContentPosition={false}
-      keyboardShouldPersistTaps="handled"
+      keyboardShouldPersistTaps={Platform.select({ native: 'handled' } as const)}
       // A phone's window keeps its size, so the last rows would stay under the keyboard.
       onScrollBeginDrag={Keyboard.dismiss}
       style={{ flex: 1 }}

@@ -4,6 +4,7 @@ import { useEffect, useId, useLayoutEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 import { Column, hiddenIf } from './layout';
+import { TapShield } from './tap-shield';
 import { hideToast } from './toast';
 
 const useLayers = create<{ layers: Map<string, ReactNode> }>(() => ({ layers: new Map() }));
@@ -45,6 +46,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
           {layer}
         </View>
       ))}
+      <TapShield />
     </Column>
   );
 }

@@ -1,6 +1,15 @@
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useLayoutEffect, type ReactNode } from 'react';
-import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useLayoutEffect, useRef, type ReactNode } from 'react';
+import {
+  Keyboard,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  TextInput,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -22,6 +31,33 @@ interface SheetProps {
   /** Takes the full height and leaves scrolling to a list inside. */
   tall?: boolean;
   children?: ReactNode;
+}
+
+function Body({ children }: { children: ReactNode }): ReactNode {
+  const scroller = useRef<ScrollView>(null);
+
+  // Android keeps the focused field in view as the keyboard shrinks the sheet. iOS has to be told.
+  function followField({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const frame = Platform.OS === 'ios' && scroller.current?.getNativeScrollRef();
+    if (!frame) return;
+    TextInput.State.currentlyFocusedInput()?.measureLayout(frame, (...[, top, , height]) => {
+      scroller.current?.scrollTo({
+        y: Math.max(0, top + height + space.md - layout.height),
+        animated: false,
+      });
+    });
+  }
+
+  return (
+    <ScrollView
+      ref={scroller}
+      onLayout={followField}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.body}
+    >
+      {children}
+    </ScrollView>
+  );
 }
 
 function Panel({ title, onClose, footer, tall, children }: SheetProps): ReactNode {
@@ -63,13 +99,7 @@ function Panel({ title, onClose, footer, tall, children }: SheetProps): ReactNod
           </Text>
           <IconButton icon={X} label={t('close')} onPress={onClose} />
         </Inline>
-        {tall ? (
-          <View style={styles.tall}>{children}</View>
-        ) : (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-            {children}
-          </ScrollView>
-        )}
+        {tall ? <View style={styles.tall}>{children}</View> : <Body>{children}</Body>}
         {!!footer && (
           <Column inset gap="sm" style={styles.footer}>
             {footer}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { typography, useColors, type Tone, type Variant } from './theme';
 
 interface TextProps extends NativeTextProps {
@@ -27,10 +27,13 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={Math.max(1.2, LARGEST_SCALED / typography[variant].fontSize)}
+      // Unlike View, a phone's Text does not read aria-live.
+      accessibilityLiveRegion={props['aria-live'] && 'polite'}
       {...props}
       style={[
-        typography[variant],
-        { color: colors[tone], flexShrink: 1 },
+        styles[variant],
+        styles.fitted,
+        { color: colors[tone] },
         center && { textAlign: 'center' },
         grow && { flexGrow: 1, flexBasis: 0 },
         struck && { textDecorationLine: 'line-through' },
@@ -44,3 +47,8 @@ export function Text({
 export const Hint = (props: TextProps): ReactNode => (
   <Text variant="caption" tone="muted" {...props} />
 );
+
+const styles = StyleSheet.create({
+  ...typography,
+  fitted: { flexShrink: 1, maxWidth: '100%', minWidth: 0 },
+});

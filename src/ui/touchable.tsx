@@ -1,5 +1,12 @@
 import { useRef, type ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  type GestureResponderEvent,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { shieldTap } from './tap-shield';
 import { TARGET } from './theme';
 
 /** While a returned promise is pending, further taps are ignored. */
@@ -7,15 +14,18 @@ export type Action = () => unknown;
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: Action;
+  /** Meant to be tapped in quick succession, as an arrow is. */
+  repeatable?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Touchable({ onPress, style, ...props }: TouchableProps): ReactNode {
+export function Touchable({ onPress, repeatable, style, ...props }: TouchableProps): ReactNode {
   const busy = useRef(false);
 
-  function press(): void {
+  function press(event: GestureResponderEvent): void {
     if (busy.current) return;
     const work = onPress();
+    if (!repeatable || work instanceof Promise) shieldTap(event);
     if (!(work instanceof Promise)) return;
     busy.current = true;
     void work.finally(() => (busy.current = false));

@@ -37,6 +37,7 @@ export const bookingText = catalogue({
     es: 'No hay horas libres este día',
     pt: 'Sem horários livres neste dia',
   },
+  nextFree: { en: 'Next free: {{day}}', es: 'Próximo hueco: {{day}}', pt: 'Próxima vaga: {{day}}' },
   snug: { en: 'leaves no dead time', es: 'sin tiempo muerto', pt: 'sem tempo perdido' },
   inThePast: { en: 'In the past', es: 'Ya ha pasado', pt: 'No passado' },
   bookedFor: {

@@ -117,8 +117,9 @@ export const BookingRow = memo(function BookingRow({
         <TimeMargin>
           <Text variant="time" tone={tone} struck={struck}>
             {digits}
+            {half !== '' && <Text variant="small" tone={tone}>{`\u00a0${half}`}</Text>}
           </Text>
-          <Hint>{half || format.time(booking.end)}</Hint>
+          <Hint>{format.time(booking.end)}</Hint>
         </TimeMargin>
         <View style={[styles.bar, { backgroundColor: struck ? colors.rule : barber?.color }]} />
         <Column grow>

@@ -1,7 +1,7 @@
-import { LegendList } from '@legendapp/list/react-native';
+import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import Plus from 'lucide-react-native/icons/plus';
 import Scissors from 'lucide-react-native/icons/scissors';
-import { memo, useMemo, type ReactNode } from 'react';
+import { memo, useEffect, useMemo, useRef, type ReactNode, type Ref } from 'react';
 import { at } from '../../domain/time';
 import { agendaText } from '../../i18n/text/agenda';
 import { useText } from '../../i18n/use-text';
@@ -24,6 +24,23 @@ interface DayListProps extends DayProps {
 // A day of up to this many lines is shown from its top, whatever the hour.
 const FITS_ON_SCREEN = 6;
 
+/** Brings a booking into view when it is added to the page or moved on it. */
+function useFollowArrivals(entries: Entry[] | undefined): Ref<LegendListRef> {
+  const list = useRef<LegendListRef>(null);
+  const previous = useRef(entries);
+  useEffect(() => {
+    const before = previous.current;
+    previous.current = entries;
+    if (!before || !entries) return;
+    const index = entries.findIndex(
+      ({ kind, key, start }) =>
+        kind === 'booking' && !before.some((old) => old.key === key && old.start === start),
+    );
+    if (index >= 0) void list.current?.scrollToIndex({ index, viewPosition: 0.3, animated: false });
+  }, [entries]);
+  return list;
+}
+
 export const DayList = memo(function DayList({
   day,
   barberId,
@@ -38,6 +55,7 @@ export const DayList = memo(function DayList({
     () => agenda && entriesOf(agenda, day, now, usableMin),
     [agenda, day, now, usableMin],
   );
+  const list = useFollowArrivals(entries);
   if (!agenda || !entries) return null;
 
   function line({ item }: { item: Entry }): ReactNode {
@@ -77,6 +95,7 @@ export const DayList = memo(function DayList({
 
   return (
     <LegendList
+      ref={list}
       data={entries}
       keyExtractor={({ key }) => key}
       getItemType={({ kind }) => kind}

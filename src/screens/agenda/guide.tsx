@@ -13,11 +13,18 @@ import { useWrite } from '../shared/write';
 const TIPS = ['tipAgenda', 'tipVoice', 'tipClients'] as const;
 type Tip = (typeof TIPS)[number];
 
-/** Where each bubble's point sits: over the day, the microphone and the Clients tab. */
-const POINTS: Record<Tip, ViewStyle> = {
-  tipAgenda: { left: '48%' },
-  tipVoice: { right: 93 },
-  tipClients: { left: '26.5%' },
+const floatingAt = (bottom: number): ViewStyle => ({
+  position: 'absolute',
+  left: 0,
+  right: 0,
+  bottom,
+});
+
+/** The bubbles point at the day, the microphone and the Clients tab. */
+const PLACES: Record<Tip, { bubble?: ViewStyle; point: ViewStyle }> = {
+  tipAgenda: { point: { left: '48%' } },
+  tipVoice: { bubble: floatingAt(72), point: { right: 93 } },
+  tipClients: { bubble: floatingAt(0), point: { left: '26.5%' } },
 };
 
 function Bubble({ tip, onNext, onSkip }: { tip: Tip; onNext: Action; onSkip: Action }): ReactNode {
@@ -32,11 +39,8 @@ function Bubble({ tip, onNext, onSkip }: { tip: Tip; onNext: Action; onSkip: Act
     </Touchable>
   );
   return (
-    <View
-      role="note"
-      style={[styles.bubble, tip === 'tipVoice' && styles.overButtons, { backgroundColor: ink }]}
-    >
-      <View style={[styles.point, POINTS[tip], { backgroundColor: ink }]} />
+    <View role="note" style={[styles.bubble, PLACES[tip].bubble, { backgroundColor: ink }]}>
+      <View style={[styles.point, PLACES[tip].point, { backgroundColor: ink }]} />
       <Text tone="ground" style={styles.text}>
         {t(tip)}
       </Text>
@@ -75,7 +79,6 @@ const styles = StyleSheet.create({
     paddingTop: space.md,
     borderRadius: radius.control,
   },
-  overButtons: { position: 'absolute', left: 0, right: 0, bottom: 72 },
   point: {
     position: 'absolute',
     bottom: -5,

@@ -1,3 +1,4 @@
+import { useFocusEffect } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { useCallback, useState, type ReactNode } from 'react';
 import { toggled } from '../../domain/toggled';
@@ -40,7 +41,11 @@ export function useSelection(page: string): Selection {
     },
     [haptics],
   );
-  return { selected, toggle, select: (ids) => setSelected(new Set(ids)) };
+  const select = useCallback(
+    (ids: string[]) => setSelected(ids.length > 0 ? new Set(ids) : NONE),
+    [],
+  );
+  return { selected, toggle, select };
 }
 
 export function SelectionBar({
@@ -56,6 +61,8 @@ export function SelectionBar({
   const chosen = [...overnight, ...bookings].filter(({ id }) => selected.has(id));
   const stop = (): void => onSelect([]);
   useBackButton(stop);
+  // Left on under another tab, it would swallow the back button there.
+  useFocusEffect(useCallback(() => () => onSelect([]), [onSelect]));
 
   async function reschedule(): Promise<void> {
     const [first, ...rest] = chosen;

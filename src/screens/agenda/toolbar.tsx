@@ -2,10 +2,10 @@ import Columns3 from 'lucide-react-native/icons/columns-3';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import List from 'lucide-react-native/icons/list';
 import Users from 'lucide-react-native/icons/users';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { agendaText } from '../../i18n/text/agenda';
 import { useText } from '../../i18n/use-text';
-import { ask, openSheet } from '../../ui/ask';
+import { openSheet } from '../../ui/ask';
 import { IconButton } from '../../ui/button';
 import { Chip, ChipStrip } from '../../ui/chip';
 import { Column, Fade, Inline, Rule } from '../../ui/layout';
@@ -54,15 +54,25 @@ function FilterSheet({
   );
 }
 
-async function openMenu(title: string, jobs: Job[]): Promise<void> {
-  const chosen = await ask<Job>((answer) => (
-    <Sheet title={title} onClose={() => answer(null)}>
-      {jobs.map((job) => (
-        <Row key={job.label} icon={job.icon} title={job.label} onPress={() => answer(job)} />
-      ))}
-    </Sheet>
-  ));
-  await chosen?.onPress();
+function DayMenu({ title, jobs }: { title: string; jobs: Job[] }): ReactNode {
+  const t = useText(agendaText);
+  const [open, setOpen] = useState(false);
+  function start(job: Job): unknown {
+    setOpen(false);
+    return job.onPress();
+  }
+  return (
+    <>
+      <IconButton icon={Ellipsis} label={t('moreForDay')} onPress={() => setOpen(true)} />
+      {open && (
+        <Sheet title={title} onClose={() => setOpen(false)}>
+          {jobs.map((job) => (
+            <Row key={job.label} icon={job.icon} title={job.label} onPress={() => start(job)} />
+          ))}
+        </Sheet>
+      )}
+    </>
+  );
 }
 
 export function Toolbar({ day, barberId, onBarber, view, onView }: ToolbarProps): ReactNode {
@@ -100,11 +110,7 @@ export function Toolbar({ day, barberId, onBarber, view, onView }: ToolbarProps)
           </ChipStrip>
           <Fade reach={10} style={{ top: 0, bottom: 0, right: 0 }} />
         </Column>
-        <IconButton
-          icon={Ellipsis}
-          label={t('moreForDay')}
-          onPress={() => openMenu(naming.day(day), [...pressing, ...others])}
-        />
+        <DayMenu title={naming.day(day)} jobs={[...pressing, ...others]} />
         <IconButton
           icon={view === 'list' ? Columns3 : List}
           label={t(view === 'list' ? 'showTimeline' : 'showList')}

@@ -6,6 +6,7 @@ import { totalPrice } from '../../domain/lines';
 import type { Booking, ClientSummary, Line } from '../../domain/model';
 import type { Repeat } from '../../domain/repeats';
 import { draftSchema, type Draft } from '../../domain/schemas';
+import { nameOrPhone } from '../../domain/text';
 import { at, DAY, dayOf, timeOf, weekdayOf, type TimeOfDay } from '../../domain/time';
 import { bookingText } from '../../i18n/text/booking';
 import { useText } from '../../i18n/use-text';
@@ -24,7 +25,7 @@ import { useEditor, type Editor, type Faults } from '../shared/form';
 import { useNaming } from '../shared/naming';
 import { useFormat, useShop } from '../shared/shop';
 import { useUnsavedGuard } from '../shared/unsaved';
-import { useFreeSlots, When } from '../shared/when';
+import { useFreeTimes, When } from '../shared/when';
 import { useReportFailure } from '../shared/write';
 import { ClientField } from './client-field';
 import { withClient, type FormValues } from './form-values';
@@ -52,7 +53,7 @@ interface FormProps {
 function useStartTime(values: FormValues, id?: string): TimeOfDay {
   const now = useNow();
   const { week, slotStepMin } = useShop().settings;
-  const [free] = useFreeSlots(values.day, { ...values, id }) ?? [];
+  const [free] = useFreeTimes(values.day, { ...values, id })?.slots ?? [];
   const nextSlot = Math.min(DAY - slotStepMin, Math.ceil(timeOf(now) / slotStepMin) * slotStepMin);
   const fallback =
     values.day === dayOf(now) ? nextSlot : (week[weekdayOf(values.day)]?.open ?? 9 * 60);
@@ -81,15 +82,14 @@ export function AppointmentForm({ title, initial, saved, onSave }: FormProps): R
         onSave({ draft: { ...draft, start, client: own }, name, repeat: values.repeat, release });
       if (client === null || typeof client === 'string')
         return submit(client, naming.client(values.client));
+      if (values.isNewClient)
+        return country.withPhone({ text: values.phone }, (phone) =>
+          submit({ ...client, phone }, client.name),
+        );
       // A name left in the search becomes a client only if it cannot be someone in the book.
-      if (
-        !values.isNewClient &&
-        (await book.read(searchClients, { text: values.text, limit: 1 })).length > 0
-      )
-        return { client: 'chooseClient' };
-      return country.withPhone({ text: values.isNewClient ? values.phone : '' }, (phone) =>
-        submit({ ...client, phone }, client.name),
-      );
+      const [match] = await book.read(searchClients, { text: values.text, limit: 1 });
+      if (match || nameOrPhone(values.text).name === '') return { client: 'chooseClient' };
+      return submit(client, client.name);
     },
   });
   const { values, set } = editor;

@@ -2,6 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { likelyClients } from '../../book/history';
 import type { ClientSummary } from '../../domain/model';
+import { nameOrPhone } from '../../domain/text';
 import { bookingText } from '../../i18n/text/booking';
 import { useText } from '../../i18n/use-text';
 import { IconButton } from '../../ui/button';
@@ -49,6 +50,11 @@ export function ClientField({ editor, near, autoFocus, onPick }: ClientFieldProp
   const naming = useNaming();
   const { client, text, isNewClient } = editor.values;
 
+  function create(typed: string): void {
+    const { name, phone } = nameOrPhone(typed);
+    editor.set({ isNewClient: true, text: name, phone });
+  }
+
   if (!client && !isNewClient) {
     return (
       <Column gap="xs">
@@ -64,12 +70,7 @@ export function ClientField({ editor, near, autoFocus, onPick }: ClientFieldProp
           <Regulars near={near} onPick={onPick} />
         ) : (
           <Column>
-            <ClientMatches
-              text={text}
-              limit={5}
-              onPick={onPick}
-              onCreate={() => editor.set({ isNewClient: true })}
-            />
+            <ClientMatches text={text} limit={5} onPick={onPick} onCreate={create} />
           </Column>
         )}
       </Column>

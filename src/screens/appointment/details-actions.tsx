@@ -29,16 +29,19 @@ export function QuickActions({ booking }: Props): ReactNode {
   const t = useText(bookingText);
   const sendReminder = useSendReminder();
   const client = booking.client?.deleted ? null : booking.client;
+  if (!client && booking.status !== 'booked') return null;
   return (
     <Inline style={{ alignItems: 'stretch' }}>
       {client && booking.status === 'booked' && (
         <Tile icon={Send} label={t('sendReminder')} onPress={() => sendReminder(booking)} />
       )}
-      <Tile
-        icon={CalendarClock}
-        label={t('reschedule')}
-        onPress={() => ask((answer) => <RescheduleSheet bookings={[booking]} onClose={answer} />)}
-      />
+      {booking.status === 'booked' && (
+        <Tile
+          icon={CalendarClock}
+          label={t('reschedule')}
+          onPress={() => ask((answer) => <RescheduleSheet bookings={[booking]} onClose={answer} />)}
+        />
+      )}
       {client && (
         <Tile
           icon={CalendarPlus}

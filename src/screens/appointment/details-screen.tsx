@@ -34,7 +34,7 @@ import { AddServiceRow, LineRows } from './lines';
 import { NotesRow } from './notes-row';
 import { WithBooking } from './with-booking';
 
-function Who({ client }: Pick<Booking, 'client'>): ReactNode {
+function Who({ client, start }: Pick<Booking, 'client' | 'start'>): ReactNode {
   const name = <Text variant="title">{useNaming().client(client)}</Text>;
   if (!client || client.deleted) return name;
   return (
@@ -46,7 +46,7 @@ function Who({ client }: Pick<Booking, 'client'>): ReactNode {
         {name}
         <Icon glyph={ChevronRight} tone="outline" />
       </Touchable>
-      <ClientBrief client={client} />
+      <ClientBrief client={client} before={start} />
     </Column>
   );
 }
@@ -99,7 +99,7 @@ function Details({ booking }: { booking: Booking }): ReactNode {
       footer={<StatusButtons booking={booking} />}
     >
       <Column inset gap="lg">
-        <Who client={booking.client} />
+        <Who client={booking.client} start={booking.start} />
         <Summary booking={booking} />
         {isUnmarked(booking, now) && <Notice text={t('howDidItGo')} />}
         <QuickActions booking={booking} />

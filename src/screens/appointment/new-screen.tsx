@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { findFreeSlots } from '../../book/availability';
 import { getClient } from '../../book/clients';
 import { clientHabits } from '../../book/habits';
 import { readShop } from '../../book/shop';
@@ -19,12 +20,17 @@ async function startingValues(tx: Tx, params: PrefillParams): Promise<FormValues
   const shop = await readShop(tx);
   const active = shop.barbers.filter((barber) => barber.active).map(({ id }) => id);
   const asked = idsIn(params.barberIds).filter((id) => active.includes(id));
-  const openBarberIds = asked.length > 0 ? asked : active;
+  const day = parseIsoDay(params.day ?? '') ?? dayOf(tx.now);
+  // Where the choice is open, the barber who is free soonest comes first.
+  const slots =
+    asked.length === 0 && active.length > 1 ? await findFreeSlots(tx, { from: day, to: day }) : [];
+  const openBarberIds =
+    asked.length > 0 ? asked : [...new Set([...slots.map(({ barberId }) => barberId), ...active])];
   const values: FormValues = {
     ...BLANK,
     text: params.newClientName ?? '',
     isNewClient: !!params.newClientName,
-    day: parseIsoDay(params.day ?? '') ?? dayOf(tx.now),
+    day,
     time: parseIsoTime(params.time ?? ''),
     barberId: openBarberIds[0] as string,
     openBarberIds,

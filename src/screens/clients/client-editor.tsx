@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { addClient, editClient } from '../../book/clients';
 import type { Client } from '../../domain/model';
 import { clientSchema } from '../../domain/schemas';
+import { nameOrPhone } from '../../domain/text';
 import { clientText } from '../../i18n/text/clients';
 import { useText } from '../../i18n/use-text';
 import { Field } from '../../ui/field';
@@ -14,14 +15,15 @@ import { useWrite } from '../shared/write';
 interface ClientEditorProps {
   /** Absent for a new client. */
   client?: Client;
-  name?: string;
+  /** What was searched for, to start a new client from. */
+  typed?: string;
   focus?: 'name' | 'notes';
   onClose: () => void;
 }
 
 export function ClientEditor({
   client,
-  name = '',
+  typed = '',
   focus = client ? undefined : 'name',
   onClose,
 }: ClientEditorProps): ReactNode {
@@ -29,11 +31,9 @@ export function ClientEditor({
   const write = useWrite();
   const country = useCountry();
   const editor = useEditor({
-    initial: {
-      name: client?.name ?? name,
-      phone: country.show(client?.phone),
-      notes: client?.notes ?? '',
-    },
+    initial: client
+      ? { name: client.name, phone: country.show(client.phone), notes: client.notes }
+      : { ...nameOrPhone(typed), notes: '' },
     schema: v.pick(clientSchema, ['name', 'notes']),
     onSave: (fields, values) =>
       country.withPhone({ text: values.phone, saved: client?.phone }, async (phone) => {

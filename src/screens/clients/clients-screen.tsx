@@ -6,6 +6,8 @@ import Search from 'lucide-react-native/icons/search';
 import Users from 'lucide-react-native/icons/users';
 import { useRef, useState, type ReactNode } from 'react';
 import { searchClients } from '../../book/clients';
+import { readProfile } from '../../book/habits';
+import { clientHistory } from '../../book/history';
 import { countLimited } from '../../book/limits';
 import { clientText } from '../../i18n/text/clients';
 import { pickerText } from '../../i18n/text/pickers';
@@ -19,24 +21,34 @@ import { Screen } from '../../ui/screen';
 import { Empty } from '../../ui/states';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
-import { useRead } from '../shared/book';
+import { useRead, useReadAhead } from '../shared/book';
 import { ClientRow } from '../shared/client-search';
 import { openClient } from '../shared/routes';
 import { useFormat } from '../shared/shop';
 import { ClientEditor } from './client-editor';
 import { DueBackRow } from './due-back-row';
+import { FIRST_VISITS } from './profile-screen';
 
 const FIRST_PAGE = 40;
 
 const importContacts = (): void => router.navigate('/import/contacts');
-const addClient = (name = ''): unknown => openSheet(ClientEditor, { name });
+const addClient = (typed = ''): unknown => openSheet(ClientEditor, { typed });
 
 function Directory(): ReactNode {
   const t = useText(pickerText);
+  const readAhead = useReadAhead();
   const list = useRef<LegendListRef>(null);
   const [query, setQuery] = useState({ text: '', limit: FIRST_PAGE });
   const clients = useRead(searchClients, query, { keepPrevious: true });
   const name = query.text.trim();
+
+  async function open(id: string): Promise<void> {
+    await Promise.all([
+      readAhead(readProfile, id),
+      readAhead(clientHistory, { id, limit: FIRST_VISITS }),
+    ]);
+    openClient(id);
+  }
 
   function search(text: string): void {
     setQuery({ text, limit: FIRST_PAGE });
@@ -58,12 +70,12 @@ function Directory(): ReactNode {
           ref={list}
           data={clients}
           keyExtractor={({ id }) => id}
-          renderItem={({ item }) => <ClientRow client={item} onPress={() => openClient(item.id)} />}
+          renderItem={({ item }) => <ClientRow client={item} onPress={() => open(item.id)} />}
           onEndReached={() =>
             clients.length === query.limit && setQuery({ ...query, limit: query.limit * 3 })
           }
           onEndReachedThreshold={1}
-          ListHeaderComponent={name === '' ? <DueBackRow /> : null}
+          ListHeaderComponent={<Column>{name === '' && <DueBackRow />}</Column>}
           ListEmptyComponent={
             <Empty icon={Search} title={t('nothingFound')}>
               <Button label={t('addAsClient', { name })} onPress={() => addClient(name)} />

@@ -27,7 +27,7 @@ import { useWrite } from '../shared/write';
 import { ClientEditor } from './client-editor';
 import { ProfileHead } from './profile-head';
 
-const FIRST_PAGE = 20;
+export const FIRST_VISITS = 20;
 
 function VisitRow({
   booking: { id, start, lines, barberId, status, totalPrice },
@@ -101,7 +101,7 @@ function RecordActions({
 function ClientProfile({ id }: { id: string }): ReactNode {
   const t = useText(clientText);
   const reachOut = useReachOut();
-  const [limit, setLimit] = useState(FIRST_PAGE);
+  const [limit, setLimit] = useState(FIRST_VISITS);
   const client = useRead(readProfile, id);
   const history = useRead(clientHistory, { id, limit }, { keepPrevious: true });
   if (client === undefined || !history) return null;

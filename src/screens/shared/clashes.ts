@@ -1,12 +1,13 @@
 import { outsideHours } from '../../book/availability';
 import { findClashes, type Clash } from '../../book/clashes';
 import type { Placement } from '../../domain/busy';
+import type { Booking } from '../../domain/model';
 import { pickerText } from '../../i18n/text/pickers';
 import { useText } from '../../i18n/use-text';
 import { choose } from '../../ui/ask';
 import type { ToastAction } from '../../ui/toast';
 import { useBook } from './book';
-import { useNaming } from './naming';
+import { dotted, useNaming } from './naming';
 import { useFormat } from './shop';
 import { useReportFailure } from './write';
 
@@ -47,8 +48,10 @@ export function useClashCheck(): (
     if (!found) return false;
     const [clashes, closed] = found;
     if (clashes.length + closed.length === 0) return true;
-    const which = ({ start }: Placement): string =>
-      several ? `${naming.dateAndTime(start)}: ` : '';
+    const which = ({ start, client }: Placement & Partial<Pick<Booking, 'client'>>): string =>
+      several
+        ? `${dotted(client !== undefined && naming.client(client), naming.dateAndTime(start))}: `
+        : '';
     const answer = await choose({
       title: t(closed.length > 0 ? 'beforeSaving' : 'clashTitle'),
       lines: [

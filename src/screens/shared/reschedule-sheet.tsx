@@ -5,13 +5,13 @@ import { bookingText } from '../../i18n/text/booking';
 import { useText } from '../../i18n/use-text';
 import { Button } from '../../ui/button';
 import { Chip, ChipStrip } from '../../ui/chip';
-import { Section } from '../../ui/layout';
+import { Column, Section } from '../../ui/layout';
 import { Row } from '../../ui/row';
 import { Sheet } from '../../ui/sheet';
 import { useChanges } from './changes';
 import { useNaming } from './naming';
 import { useFormat } from './shop';
-import { startAfter, When } from './when';
+import { startAfter, StartChips, When, type StartChange } from './when';
 
 interface RescheduleProps {
   /** In order of start. The new time is chosen for the first, and the rest keep their distance. */
@@ -27,6 +27,7 @@ export function RescheduleSheet({ bookings, onClose }: RescheduleProps): ReactNo
   const [by, setBy] = useState(0);
   const [first] = bookings;
   const start = first.start + by;
+  const change = (to: StartChange): void => setBy(startAfter(start, to) - first.start);
   const steps = [
     ...[15, 30, 60].map((minutes) => ({ minutes, label: `+${format.duration(minutes)}` })),
     { minutes: DAY, label: t('plusDay') },
@@ -45,10 +46,14 @@ export function RescheduleSheet({ bookings, onClose }: RescheduleProps): ReactNo
       onClose={() => onClose(false)}
       footer={<Button kind="primary" label={t('move')} disabled={by === 0} onPress={move} />}
     >
-      <When
-        placement={{ ...first, start, end: first.end + by }}
-        onChange={(change) => setBy(startAfter(start, change) - first.start)}
-      />
+      {/* A time that is free for the first of several need not suit the rest, so none is offered. */}
+      {bookings.length > 1 ? (
+        <Column inset>
+          <StartChips start={start} onChange={change} />
+        </Column>
+      ) : (
+        <When placement={{ ...first, start, end: first.end + by }} onChange={change} />
+      )}
       <Section title={t('shiftBy')}>
         <ChipStrip>
           {steps.map(({ minutes, label }) => (
