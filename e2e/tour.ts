@@ -7,8 +7,9 @@ import { messageText } from '../src/i18n/text/messages';
 import { settingsText } from '../src/i18n/text/settings';
 import { translator } from '../src/i18n/translate';
 import type { App } from './app';
+import { chooseFile } from './steps';
 
-export const TOUR_NOW = '2027-01-14T11:20';
+const TOUR_NOW = '2027-01-14T11:20';
 
 const ROUTES = readdirSync('src/app', { recursive: true, encoding: 'utf8' })
   .filter((file) => /^[^_+]*\.tsx$/.test(file))
@@ -69,11 +70,7 @@ export async function* tour(app: App, language: Language = 'en') {
       yield 'preview';
     },
     async *'/import/file'() {
-      const chooser = page.waitForEvent('filechooser');
-      await app.control(/^(Choose|Elegir|Escolher)/).tap();
-      await (
-        await chooser
-      ).setFiles({ name: 'clients.csv', mimeType: 'text/csv', buffer: Buffer.from(CLIENTS_CSV) });
+      await chooseFile(app, /^(Choose|Elegir|Escolher)/, 'clients.csv', CLIENTS_CSV);
       yield 'preview';
     },
   };

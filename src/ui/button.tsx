@@ -41,7 +41,12 @@ export function Button({
       style={[styles.button, useFill(kind), grow && styles.grow, floating && styles.floating]}
     >
       {icon && <Icon glyph={icon} tone={LABEL_TONE[kind]} size={20} />}
-      <Text variant="strong" tone={LABEL_TONE[kind]} center>
+      <Text
+        variant="strong"
+        tone={LABEL_TONE[kind]}
+        center
+        maxFontSizeMultiplier={floating ? 1.3 : 2}
+      >
         {label}
       </Text>
     </Touchable>
@@ -81,7 +86,7 @@ export function Tile({
       style={[styles.tile, { backgroundColor: colors.surface, borderColor: colors.rule }]}
     >
       <Icon glyph={icon} tone="accent" />
-      <Text variant="small" center>
+      <Text variant="small" center maxFontSizeMultiplier={1.4}>
         {label}
       </Text>
     </Touchable>

@@ -8,8 +8,8 @@ import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Send from 'lucide-react-native/icons/send';
 import Wallet from 'lucide-react-native/icons/wallet';
-import { queuedIds, queueReminders } from '../../book/outbox';
-import { applies } from '../../domain/outbox';
+import { queueReminders, readOutbox } from '../../book/outbox';
+import { applies, bundled } from '../../domain/outbox';
 import { isUnmarked } from '../../domain/takings';
 import { dayOf, isoDay, type Day } from '../../domain/time';
 import { isFull } from '../../domain/waitlist';
@@ -51,8 +51,8 @@ function useMessageJobs(shown: Day): Record<'resume' | 'remind', Job[]> {
   const write = useWrite();
   const tomorrow = dayOf(now) + 1;
   const day = shown === dayOf(now) ? tomorrow : shown;
-  const queue = useRead(queuedIds, undefined, { follows: 'clock' });
-  const queued = new Set(queue);
+  const queue = useRead(readOutbox, undefined, { follows: 'clock' });
+  const queued = new Set(queue?.map(({ booking }) => booking.id));
   const bookings = useDay({ day, barberId: null })?.bookings ?? [];
   const anyLeft = bookings.some(
     (booking) => !queued.has(booking.id) && applies({ kind: 'reminder', booking }, now),
@@ -60,7 +60,12 @@ function useMessageJobs(shown: Day): Record<'resume' | 'remind', Job[]> {
   const remind = async (): Promise<unknown> =>
     (await write(queueReminders, day)) && openSendQueue();
   return {
-    resume: jobIf(queued.size > 0, Send, t('resume', { count: queued.size }), openSendQueue),
+    resume: jobIf(
+      queued.size > 0,
+      Send,
+      t('resume', { count: bundled(queue ?? []).length }),
+      openSendQueue,
+    ),
     remind: jobIf(
       !!queue && anyLeft,
       BellRing,

@@ -19,7 +19,7 @@ function Cell({ tier, value }: { tier: 'free' | 'pro'; value: Allowance }): Reac
   return (
     <Column style={[styles.cell, styles[tier]]}>
       {typeof value === 'string' ? (
-        <Text variant="label" center>
+        <Text variant="label" center maxFontSizeMultiplier={1.2}>
           {value}
         </Text>
       ) : (

@@ -3,7 +3,7 @@ import { markSent, queueMessages } from '../../book/outbox';
 import { listTemplates } from '../../book/templates';
 import { chatLink } from '../../domain/chat-links';
 import type { Booking, ClientSummary, Template } from '../../domain/model';
-import { applies, type Message, type MessageKind } from '../../domain/outbox';
+import { applies, type MessageKind } from '../../domain/outbox';
 import { wallAt } from '../../domain/zone';
 import { writeMessage, type Subject } from '../../i18n/message';
 import { messageText } from '../../i18n/text/messages';
@@ -80,22 +80,16 @@ export function useWriteMessage(): (body: string, subject: Subject) => string {
   return (body, subject) => writeMessage(body, subject, { language, format });
 }
 
-/** Fills the template, opens the chat and records that. Resolves to true once recorded. */
-export function useSendMessage(): (message: Message, body: string) => Promise<boolean> {
+/** Fills the usual template, opens the chat and records that. */
+export function useSendReminder(): (booking: Booking) => Promise<void> {
   const write = useWrite();
   const fill = useWriteMessage();
-  const messageClient = useMessageClient();
-  return async ({ kind, booking }, body) =>
-    (await messageClient(booking.client, fill(body, booking))) &&
-    (await write(markSent, { kind, id: booking.id })) !== null;
-}
-
-export function useSendReminder(): (booking: Booking) => Promise<void> {
-  const send = useSendMessage();
   const wordings = useWordings();
+  const messageClient = useMessageClient();
   return async ({ client, ...booking }) => {
-    if (client && wordings)
-      await send({ kind: 'reminder', booking: { ...booking, client } }, wordings.usual.body);
+    if (!client || !wordings) return;
+    const sent = await messageClient(client, fill(wordings.usual.body, { ...booking, client }));
+    if (sent) await write(markSent, { kind: 'reminder', id: booking.id });
   };
 }
 

@@ -69,7 +69,13 @@ function PaymentSheet({ booking, onClose }: { booking: Booking; onClose: () => v
         value={editor.values.paymentMethod}
         onChange={(paymentMethod) => editor.set({ paymentMethod })}
       />
-      <Field label={t('tip')} hint={t('tipsApart')} inputMode="decimal" {...editor.field('tip')} />
+      <Field
+        label={t('tip')}
+        hint={t('tipsApart')}
+        inputMode="decimal"
+        onSubmitEditing={editor.submit}
+        {...editor.field('tip')}
+      />
     </FormSheet>
   );
 }
