@@ -1,7 +1,6 @@
 import { Platform } from 'react-native';
 import { phone } from '../src/device';
 import { haptics } from '../src/device/haptics';
-import { system } from '../src/device/system';
 import type { Ports } from '../src/ports';
 import type { Database } from '../src/ports/database';
 import { alerts } from './stand-ins/alerts';
@@ -11,6 +10,7 @@ import { loadGraphics } from './stand-ins/graphics';
 import { links } from './stand-ins/links';
 import { speech } from './stand-ins/speech';
 import { storage } from './stand-ins/storage';
+import { system } from './stand-ins/system';
 import { vendors } from './stand-ins/vendors';
 
 export const inBrowser = Platform.OS === 'web';

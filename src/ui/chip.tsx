@@ -4,7 +4,7 @@ import { Icon, type Glyph } from './icon';
 import { Section } from './layout';
 import { Dot } from './marks';
 import { Text } from './text';
-import { radius, space, TARGET, useColors } from './theme';
+import { radius, space, TARGET, themed } from './theme';
 import { Touchable, type Action } from './touchable';
 
 interface ChipProps {
@@ -27,7 +27,7 @@ export function Chip({
   icon,
   dot,
 }: ChipProps): ReactNode {
-  const colors = useColors();
+  const fills = useFills();
   const tone = selected ? 'ground' : 'ink';
   return (
     <Touchable
@@ -38,15 +38,7 @@ export function Chip({
       onPress={onPress}
       style={styles.target}
     >
-      <View
-        style={[
-          styles.chip,
-          {
-            backgroundColor: selected ? colors.ink : colors.surface,
-            borderColor: selected ? colors.ink : colors.rule,
-          },
-        ]}
-      >
+      <View style={[styles.chip, selected ? fills.selected : fills.resting]}>
         {dot !== undefined && <Dot color={dot} />}
         {icon && <Icon glyph={icon} tone={tone} size={16} />}
         <Text variant="label" tone={tone}>
@@ -124,6 +116,11 @@ export function ChoiceSection<Value>({
     </Section>
   );
 }
+
+const useFills = themed(({ ink, surface, rule }) => ({
+  selected: { backgroundColor: ink, borderColor: ink },
+  resting: { backgroundColor: surface, borderColor: rule },
+}));
 
 const styles = StyleSheet.create({
   target: { justifyContent: 'center', maxWidth: '100%', paddingVertical: space.xs },

@@ -11,12 +11,7 @@ interface BoxProps extends ViewProps {
 }
 
 export function Column({ gap = 'none', grow, inset, style, ...props }: BoxProps): ReactNode {
-  return (
-    <View
-      {...props}
-      style={[{ gap: space[gap] }, grow && styles.grow, inset && styles.inset, style]}
-    />
-  );
+  return <View {...props} style={[gaps[gap], grow && styles.grow, inset && styles.inset, style]} />;
 }
 
 export function Inline({
@@ -77,6 +72,10 @@ export const hiddenIf = (hidden: boolean): ViewProps & { inert: boolean } => ({
   'aria-hidden': hidden,
   inert: hidden,
 });
+
+const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])),
+);
 
 const styles = StyleSheet.create({
   grow: { flex: 1 },

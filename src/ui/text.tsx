@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { typography, useColors, type Tone, type Variant } from './theme';
+import { themed, typography, type Tone, type Variant } from './theme';
 
 interface TextProps extends NativeTextProps {
   variant?: Variant;
@@ -23,7 +23,7 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactNode {
-  const colors = useColors();
+  const tones = useTones();
   return (
     <NativeText
       maxFontSizeMultiplier={Math.max(1.2, LARGEST_SCALED / typography[variant].fontSize)}
@@ -33,7 +33,7 @@ export function Text({
       style={[
         styles[variant],
         styles.fitted,
-        { color: colors[tone] },
+        tones[tone],
         center && { textAlign: 'center' },
         grow && { flexGrow: 1, flexBasis: 0 },
         struck && { textDecorationLine: 'line-through' },
@@ -52,3 +52,7 @@ const styles = StyleSheet.create({
   ...typography,
   fitted: { flexShrink: 1, maxWidth: '100%', minWidth: 0 },
 });
+
+const useTones = themed((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([tone, color]) => [tone, { color }])),
+);

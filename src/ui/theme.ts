@@ -1,4 +1,5 @@
-import { useColorScheme, type TextStyle } from 'react-native';
+import { Appearance, StyleSheet, type TextStyle } from 'react-native';
+import { create } from 'zustand';
 
 const light = {
   ground: '#F6F1E7',
@@ -31,7 +32,21 @@ const dark: Colors = {
   scrim: '#000000A6',
 };
 
-export const useColors = (): Colors => (useColorScheme() === 'dark' ? dark : light);
+// One listener serves the whole app. useColorScheme would add one for every piece of text.
+const useDark = create(() => Appearance.getColorScheme() === 'dark');
+Appearance.addChangeListener(({ colorScheme }) => useDark.setState(colorScheme === 'dark'));
+
+export const useColors = (): Colors => (useDark() ? dark : light);
+
+/** A style sheet built once for each theme, for parts that are drawn many times on a screen. */
+export function themed<Styles extends StyleSheet.NamedStyles<Styles>>(
+  build: (colors: Colors) => Styles,
+): () => Styles {
+  const sheets = { light: StyleSheet.create(build(light)), dark: StyleSheet.create(build(dark)) };
+  return function useStyles() {
+    return useDark() ? sheets.dark : sheets.light;
+  };
+}
 
 export const space = { none: 0, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export type Space = keyof typeof space;

@@ -1,6 +1,7 @@
 import { useRef, type ReactNode } from 'react';
 import {
   Pressable,
+  StyleSheet,
   type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
@@ -37,7 +38,7 @@ export function Touchable({ onPress, repeatable, style, ...props }: TouchablePro
       {...props}
       onPress={press}
       style={({ pressed }) => [
-        { minHeight: TARGET },
+        styles.target,
         style,
         pressed && { opacity: 0.6 },
         props.disabled && { opacity: 0.4 },
@@ -45,3 +46,5 @@ export function Touchable({ onPress, repeatable, style, ...props }: TouchablePro
     />
   );
 }
+
+const styles = StyleSheet.create({ target: { minHeight: TARGET } });

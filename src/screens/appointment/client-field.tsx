@@ -29,7 +29,7 @@ interface ClientFieldProps {
 
 function Regulars({ near, onPick }: Pick<ClientFieldProps, 'near' | 'onPick'>): ReactNode {
   const t = useText(bookingText);
-  const regulars = useRead(likelyClients, near);
+  const regulars = useRead(likelyClients, near, { follows: 'nothing' });
   return (
     <Column style={{ minHeight: TARGET, justifyContent: 'center' }}>
       {regulars?.length === 0 ? (

@@ -48,7 +48,9 @@ export function NewAppointmentScreen(): ReactNode {
   const bookOnce = useBookOnce();
   const showDay = useShowDay();
   const offerWaitlist = useWaitlistOffer();
-  const initial = useRead(startingValues, useLocalSearchParams<PrefillParams>());
+  const initial = useRead(startingValues, useLocalSearchParams<PrefillParams>(), {
+    follows: 'nothing',
+  });
 
   async function save({ draft, name, repeat, release }: Submission): Promise<void> {
     const { client, barberId, start, lines } = draft;

@@ -24,6 +24,7 @@ const READS = {
 notifyManager.setScheduler(queueMicrotask);
 
 const unwatched = (query: Query): boolean => query.getObserversCount() === 0;
+const following = (query: Query): boolean => query.queryKey[0] !== 'nothing';
 
 export function BookProvider({ book, children }: { book: Book; children: ReactNode }): ReactNode {
   const [queries] = useState(() => new QueryClient({ defaultOptions: { queries: READS } }));
@@ -35,7 +36,7 @@ export function BookProvider({ book, children }: { book: Book; children: ReactNo
         if (records) hideToast();
         const queryKey = records ? [] : ['device'];
         queries.removeQueries({ queryKey, predicate: unwatched });
-        void queries.invalidateQueries({ queryKey });
+        void queries.invalidateQueries({ queryKey, predicate: following });
       }),
     [book, queries],
   );

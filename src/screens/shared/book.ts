@@ -19,8 +19,8 @@ function idOf(query: unknown): number | undefined {
 interface ReadOptions {
   /** Shows the last answer while a new input is read. For searches; never for a different record. */
   keepPrevious?: boolean;
-  /** Every read follows the records. These also follow each new minute, or facts about this phone. */
-  follows?: 'clock' | 'device';
+  /** A read follows the records. It can also follow each new minute or facts about this phone, or be made just once. */
+  follows?: 'clock' | 'device' | 'nothing';
   /** False keeps the last answer and reads nothing, as for a costly screen that is out of sight. */
   enabled?: boolean;
 }
@@ -42,6 +42,7 @@ export function useRead<Input, Output>(
     queryKey: [options.follows ?? 'records', idOf(query), input],
     queryFn: () => book.read(query, input as Input),
     enabled: options.enabled,
+    ...(options.follows === 'nothing' && { gcTime: 0 }),
     placeholderData: options.keepPrevious ? keepPreviousData : undefined,
   }).data;
 }

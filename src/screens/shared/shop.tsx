@@ -4,6 +4,7 @@ import type { Barber, Service, Shop } from '../../domain/model';
 import { createFormat, type Format } from '../../i18n/format';
 import { LanguageContext } from '../../i18n/use-text';
 import { useRead } from './book';
+import { usePlan } from './plan';
 import { useProvided } from './provided';
 
 export interface ShopView extends Shop {
@@ -50,5 +51,7 @@ function Loaded({ shop, children }: { shop: Shop; children: ReactNode }): ReactN
 
 export function ShopProvider({ children }: { children: ReactNode }): ReactNode {
   const shop = useRead(readShop);
-  return shop && <Loaded shop={shop}>{children}</Loaded>;
+  // Known before the first frame, so that an ad banner never moves the buttons under a thumb.
+  const plan = usePlan();
+  return shop && plan && <Loaded shop={shop}>{children}</Loaded>;
 }
