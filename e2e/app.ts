@@ -82,6 +82,8 @@ export class App {
   /** Touches the middle of the target, waits `hold` ms, moves and lets go. */
   async drag(target: Locator, { dx = 0, dy = 0, hold = 0 }) {
     await target.scrollIntoViewIfNeeded();
+    // A list that is still scrolling into place would end a hold.
+    if (hold) await this.settle();
     const box = await target.boundingBox();
     const session = await this.page.context().newCDPSession(this.page);
     const touch = (type, share) =>

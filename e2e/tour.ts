@@ -62,7 +62,7 @@ export async function* tour(app: App, language: Language = 'en') {
     '/settings/services': () => sheets('newService'),
     '/settings/time-off': () => sheets('timeOff'),
     async *'/settings/hours'() {
-      await app.control(/13:00/).first().tap();
+      await app.control(/9:00/).first().tap();
       yield 'day';
     },
     async *'/voice'() {

@@ -38,14 +38,14 @@ export async function likelyClients(
 ): Promise<ClientSummary[]> {
   const rows = await tx.all<Omit<ClientSummary, 'deleted'>>(
     `WITH recent AS MATERIALIZED (
-       SELECT clientId, sum(1 + (barberId = ?2) + 2 * (start / ${DAY} % 7 = ?1 / ${DAY} % 7)
+       SELECT clientId, max(start) AS lastVisit, sum(1 + (barberId = ?2) + 2 * (start / ${DAY} % 7 = ?1 / ${DAY} % 7)
          + 2 * (abs(start % ${DAY} - ?1 % ${DAY}) <= 90)) AS score
        FROM appointments INDEXED BY appointmentsByStart
        WHERE start BETWEEN ?3 - ${LOOK_BACK} AND ?3 AND status = 'done' GROUP BY clientId ORDER BY score DESC LIMIT 100)
      SELECT id, name, phone, rating FROM recent JOIN clients ON id = recent.clientId
      WHERE deleted = 0 AND NOT EXISTS
        (SELECT 1 FROM appointments WHERE clientId = recent.clientId AND start > ?3 AND status = 'booked')
-     ORDER BY score DESC, folded LIMIT ${SUGGESTED}`,
+     ORDER BY score DESC, lastVisit DESC LIMIT ${SUGGESTED}`,
     [start, barberId, tx.now],
   );
   return rows.map((row) => ({ ...row, deleted: false }));

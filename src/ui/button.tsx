@@ -100,7 +100,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.sm,
-    paddingHorizontal: space.lg,
+    paddingHorizontal: 14,
     paddingVertical: space.sm,
     borderRadius: radius.control,
   },

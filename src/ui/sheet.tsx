@@ -89,7 +89,11 @@ function Panel({ title, onClose, footer, tall, children }: SheetProps): ReactNod
         style={[
           styles.panel,
           tall && styles.tall,
-          { backgroundColor: colors.ground, paddingBottom: insets.bottom + space.md },
+          {
+            backgroundColor: colors.ground,
+            boxShadow: `0 0 0 1px ${colors.rule}`,
+            paddingBottom: insets.bottom + space.md,
+          },
           rising,
         ]}
       >

@@ -135,14 +135,16 @@ export const BookingRow = memo(function BookingRow({
               />
             )}
           </Inline>
-          <Hint>
-            {dotted(
-              overnight && t('fromDayBefore'),
-              naming.services(booking.lines),
-              (isTeam || !barber?.active) && barber?.name,
-              format.money(booking.totalPrice),
-            )}
-          </Hint>
+          <View style={styles.particulars}>
+            <Hint>
+              {dotted(
+                overnight && t('fromDayBefore'),
+                naming.services(booking.lines),
+                (isTeam || !barber?.active) && barber?.name,
+              )}
+            </Hint>
+            <Hint>{format.money(booking.totalPrice)}</Hint>
+          </View>
           {(struck || status === 'noshow') && (
             <Inline style={styles.status}>
               <StatusTag status={status} />
@@ -175,6 +177,12 @@ const styles = StyleSheet.create({
     marginVertical: 2,
     marginRight: space.xs,
     borderRadius: 2,
+  },
+  particulars: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
   },
   status: { paddingTop: 2 },
   tick: { width: 58, alignItems: 'center', justifyContent: 'center' },

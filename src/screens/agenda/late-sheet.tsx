@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { delays } from '../../domain/late';
+import type { Booking } from '../../domain/model';
 import { agendaText } from '../../i18n/text/agenda';
 import { useText } from '../../i18n/use-text';
 import { Column } from '../../ui/layout';
@@ -20,10 +21,15 @@ export function LateSheet({ onClose, ...page }: DayProps & { onClose: () => void
   const format = useFormat();
   const naming = useNaming();
   const changes = useChanges();
-  const [owner] = useShop().activeBarbers;
-  const [barberId, setBarberId] = useState(page.barberId ?? owner.id);
+  const { activeBarbers } = useShop();
+  const [chosen, setChosen] = useState(page.barberId);
   const { overnight = [], bookings = [] } = useDay({ day: page.day, barberId: null }) ?? {};
-  const own = [...overnight, ...bookings].filter((booking) => booking.barberId === barberId);
+  const dayOfBarber = (id: string): Booking[] =>
+    [...overnight, ...bookings].filter((booking) => booking.barberId === id);
+  const firstWithAQueue = activeBarbers.find(
+    ({ id }) => delays(dayOfBarber(id), now, Math.max(...DELAYS_MIN)).length > 0,
+  );
+  const barberId = chosen ?? (firstWithAQueue ?? activeBarbers[0]).id;
 
   async function push(moves: Change[]): Promise<void> {
     if (await changes.edit(moves, 'late')) onClose();
@@ -32,10 +38,10 @@ export function LateSheet({ onClose, ...page }: DayProps & { onClose: () => void
   return (
     <Sheet title={t('runningLate')} onClose={onClose}>
       <Column inset>
-        <BarberChips value={barberId} onChange={setBarberId} />
+        <BarberChips value={barberId} onChange={setChosen} />
       </Column>
       {DELAYS_MIN.map((minutes) => {
-        const moves = delays(own, now, minutes);
+        const moves = delays(dayOfBarber(barberId), now, minutes);
         const detail = moves
           .map(
             ({ booking, by }) =>

@@ -1,7 +1,6 @@
 import Ban from 'lucide-react-native/icons/ban';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import Check from 'lucide-react-native/icons/check';
 import Send from 'lucide-react-native/icons/send';
 import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -63,13 +62,7 @@ export function StatusButtons({ booking }: Props): ReactNode {
   return (
     <Inline>
       <Button label={t('markNoShow')} onPress={() => mark([booking], 'noshow')} />
-      <Button
-        grow
-        kind="primary"
-        icon={Check}
-        label={t('markDone')}
-        onPress={() => mark([booking], 'done')}
-      />
+      <Button grow kind="primary" label={t('markDone')} onPress={() => mark([booking], 'done')} />
     </Inline>
   );
 }

@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import Merge from 'lucide-react-native/icons/merge';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import UserX from 'lucide-react-native/icons/user-x';
@@ -116,7 +117,12 @@ function ClientProfile({ id }: { id: string }): ReactNode {
   const { coming, past } = history;
   const footer = (
     <Inline>
-      <Button label={t('sendMessage')} onPress={() => reachOut(client)} />
+      <IconButton
+        kind="secondary"
+        icon={MessageCircle}
+        label={t('sendMessage')}
+        onPress={() => reachOut(client)}
+      />
       <Button
         grow
         kind="primary"

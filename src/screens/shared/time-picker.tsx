@@ -31,7 +31,7 @@ function Keys({ label, options, value, onChange }: ChoiceProps<number>): ReactNo
             style={[styles.key, key.value === value && { backgroundColor: colors.ink }]}
           >
             <Text
-              variant="strong"
+              variant={/[ap]m$/.test(key.label) ? 'label' : 'strong'}
               tone={key.value === value ? 'ground' : 'ink'}
               center
               maxFontSizeMultiplier={1.4}
