@@ -1,3 +1,6 @@
+import { execSync } from 'node:child_process';
+import { createServer } from 'node:http';
+import sirv from 'sirv';
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 import { ZONE } from '../test/system';
@@ -25,3 +28,14 @@ export const PHONE = {
   locale: 'en-GB',
   timezoneId: ZONE,
 };
+
+let address: string;
+
+/** Builds the web app, unless E2E_BUILT says that is done, and gives its address. */
+export async function serveProductionBuild() {
+  if (address) return address;
+  if (!process.env.E2E_BUILT) execSync('npm run build:web', { stdio: 'ignore' });
+  const server = createServer(sirv('dev/dist', { single: true, etag: true })).unref();
+  await new Promise((resolve) => server.listen(0, 'localhost', resolve));
+  return (address = `http://localhost:${server.address().port}`);
+}
