@@ -17,7 +17,7 @@ const ROUTES = readdirSync('src/app', { recursive: true, encoding: 'utf8' })
   .sort();
 
 const PHRASES = {
-  en: 'Pedro tomorrow at half past five cut and beard',
+  en: 'Pedro Ellis on the 26th at half past five, cut and beard with Nia',
   es: 'Pedro mañana a las cinco y media corte y barba',
   pt: 'Pedro amanhã às cinco e meia corte e barba',
 };
@@ -46,10 +46,10 @@ export async function* tour(app: App, language: Language = 'en') {
 
   const inside = {
     async *'/'() {
-      yield* sheets('goToDay', 'walkIn', 'runningLate', 'closeDay', 'moreForDay');
       await app.tap(t('showTimeline'));
       yield 'timeline';
       await app.tap(t('showList'));
+      yield* sheets('goToDay', 'walkIn', 'runningLate', 'closeDay', 'moreForDay');
       await app.drag(app.control(new RegExp(`${t('booked')}$`)).nth(2), { hold: 900 });
       yield 'selecting';
       await app.tap(t('remindTomorrow'));

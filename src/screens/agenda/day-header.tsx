@@ -2,7 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { takingsOf } from '../../domain/takings';
 import { agendaText } from '../../i18n/text/agenda';
 import { useText } from '../../i18n/use-text';
@@ -16,7 +16,10 @@ import { useSetAgendaDay } from '../shared/agenda-day';
 import { pickDay } from '../shared/date-picker';
 import { dotted, useNaming } from '../shared/naming';
 import { useFormat } from '../shared/shop';
+import { DayMenu } from './day-menu';
 import { useDay, type DayProps } from './use-day';
+
+const ROOM_FOR_CHEVRON = 350;
 
 // "Qui., 14 de jan." is too wide for a small phone.
 const tight = (date: string): string => date.replace(/[.,]| de(?= )/g, '');
@@ -25,6 +28,7 @@ export function DayHeader({ day, barberId }: DayProps): ReactNode {
   const t = useText(agendaText);
   const format = useFormat();
   const naming = useNaming();
+  const { width } = useWindowDimensions();
   const setDay = useSetAgendaDay();
   const bookings = useDay({ day, barberId })?.bookings;
   const count = bookings?.filter(({ status }) => status !== 'cancelled').length;
@@ -39,10 +43,11 @@ export function DayHeader({ day, barberId }: DayProps): ReactNode {
           style={styles.date}
         >
           <Text variant="title">{tight(naming.date(day))}</Text>
-          <Icon glyph={ChevronDown} tone="muted" size={18} />
+          {width >= ROOM_FOR_CHEVRON && <Icon glyph={ChevronDown} tone="muted" size={18} />}
         </Touchable>
         <IconButton icon={ChevronLeft} label={t('previousDay')} onPress={() => setDay(day - 1)} />
         <IconButton icon={ChevronRight} label={t('nextDay')} onPress={() => setDay(day + 1)} />
+        <DayMenu day={day} barberId={barberId} />
       </Inline>
       <Hint aria-live="polite" style={styles.summary}>
         {dotted(

@@ -1,8 +1,6 @@
 import Columns3 from 'lucide-react-native/icons/columns-3';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import List from 'lucide-react-native/icons/list';
-import Users from 'lucide-react-native/icons/users';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { agendaText } from '../../i18n/text/agenda';
 import { useText } from '../../i18n/use-text';
 import { openSheet } from '../../ui/ask';
@@ -10,12 +8,11 @@ import { IconButton } from '../../ui/button';
 import { Chip, ChipStrip } from '../../ui/chip';
 import { Column, Fade, Inline, Rule } from '../../ui/layout';
 import { Dot } from '../../ui/marks';
-import { CheckRow, Row } from '../../ui/row';
+import { CheckRow } from '../../ui/row';
 import { Sheet } from '../../ui/sheet';
 import { space } from '../../ui/theme';
-import { useNaming } from '../shared/naming';
 import { useShop } from '../shared/shop';
-import { useDayJobs, type Job } from './day-jobs';
+import { useDayJobs } from './day-jobs';
 import type { DayProps } from './use-day';
 import { WaitlistNotice } from './waitlist-notice';
 
@@ -54,32 +51,10 @@ function FilterSheet({
   );
 }
 
-function DayMenu({ title, jobs }: { title: string; jobs: Job[] }): ReactNode {
-  const t = useText(agendaText);
-  const [open, setOpen] = useState(false);
-  function start(job: Job): unknown {
-    setOpen(false);
-    return job.onPress();
-  }
-  return (
-    <>
-      <IconButton icon={Ellipsis} label={t('moreForDay')} onPress={() => setOpen(true)} />
-      {open && (
-        <Sheet title={title} onClose={() => setOpen(false)}>
-          {jobs.map((job) => (
-            <Row key={job.label} icon={job.icon} title={job.label} onPress={() => start(job)} />
-          ))}
-        </Sheet>
-      )}
-    </>
-  );
-}
-
 export function Toolbar({ day, barberId, onBarber, view, onView }: ToolbarProps): ReactNode {
   const t = useText(agendaText);
-  const naming = useNaming();
   const { isTeam, barberById } = useShop();
-  const { pressing, others } = useDayJobs({ day, barberId });
+  const { pressing } = useDayJobs({ day, barberId });
   const barber = barberById(barberId ?? '');
 
   return (
@@ -92,7 +67,6 @@ export function Toolbar({ day, barberId, onBarber, view, onView }: ToolbarProps)
                 label={barber?.name ?? t('everyone')}
                 spoken={`${t('barber')}: ${barber?.name ?? t('allBarbers')}`}
                 dot={barber?.color}
-                icon={barber ? undefined : Users}
                 onPress={() => openSheet(FilterSheet, { barberId, onBarber })}
               />
             )}
@@ -110,7 +84,6 @@ export function Toolbar({ day, barberId, onBarber, view, onView }: ToolbarProps)
           </ChipStrip>
           <Fade reach={10} style={{ top: 0, bottom: 0, right: 0 }} />
         </Column>
-        <DayMenu title={naming.day(day)} jobs={[...pressing, ...others]} />
         <IconButton
           icon={view === 'list' ? Columns3 : List}
           label={t(view === 'list' ? 'showTimeline' : 'showList')}
