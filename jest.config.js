@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const cacheDirectory = '<rootDir>/.cache/jest';
 
 // These packages ship only untranspiled modules.
@@ -30,6 +32,7 @@ const phone = (platform) => ({
 
 module.exports = {
   testTimeout: 120_000,
+  maxWorkers: Math.min(availableParallelism(), 4),
   projects: [
     {
       displayName: 'rules',

@@ -5,6 +5,11 @@ import { FLOATING_CLEARANCE } from './screen';
 
 const ROW_HEIGHT = 59;
 
+// A phone's window keeps its size, so the last rows would stay under a keyboard left open.
+const WITH_KEYBOARD = Platform.select({
+  native: { keyboardShouldPersistTaps: 'handled', onScrollBeginDrag: Keyboard.dismiss } as const,
+});
+
 /** Any number of rows, filling a screen or a tall sheet. Only those in sight are drawn. */
 export function List<Item>(props: LegendListProps<Item> & { ref?: Ref<LegendListRef> }): ReactNode {
   return (
@@ -13,9 +18,7 @@ export function List<Item>(props: LegendListProps<Item> & { ref?: Ref<LegendList
       estimatedItemSize={ROW_HEIGHT}
       drawDistance={2 * ROW_HEIGHT}
       maintainVisibleContentPosition={false}
-      keyboardShouldPersistTaps={Platform.select({ native: 'handled' } as const)}
-      // A phone's window keeps its size, so the last rows would stay under the keyboard.
-      onScrollBeginDrag={Keyboard.dismiss}
+      {...WITH_KEYBOARD}
       style={{ flex: 1 }}
       contentContainerStyle={{ paddingBottom: FLOATING_CLEARANCE }}
       {...props}

@@ -78,6 +78,8 @@ export function AppointmentForm({ title, initial, saved, onSave }: FormProps): R
       client: client?.id ?? (isNewClient || text.trim() ? { name: text } : null),
     }),
     async onSave({ client, ...draft }, values): Promise<Faults<FormValues> | void> {
+      // Left to follow the first free time, the form would jump to the next one as it closes.
+      if (values.time === null) set({ time: timeOf(start) });
       const submit = (own: Draft['client'], name: string): Promise<void> =>
         onSave({ draft: { ...draft, start, client: own }, name, repeat: values.repeat, release });
       if (client === null || typeof client === 'string')
