@@ -8,6 +8,7 @@ type WeekLocale = Intl.Locale & { getWeekInfo?: () => { firstDay: number } };
 export const system: System = {
   ...phone,
   region() {
+    // eslint-disable-next-line no-restricted-properties -- only a browser runs this
     const locale: WeekLocale = new Intl.Locale(navigator.language);
     const { hour12 = false } = new Intl.DateTimeFormat(locale, {
       hour: 'numeric',
