@@ -24,7 +24,16 @@ const READS = {
 notifyManager.setScheduler(queueMicrotask);
 
 const unwatched = (query: Query): boolean => query.getObserversCount() === 0;
-const following = (query: Query): boolean => query.queryKey[0] !== 'nothing';
+
+/** Reads take turns, so the one that most of the screen hangs on goes first. */
+function readAgain(queries: QueryClient, queryKey: string[]): void {
+  queries.removeQueries({ queryKey, predicate: unwatched });
+  const outdated = queries
+    .getQueryCache()
+    .findAll({ queryKey, predicate: (query) => query.queryKey[0] !== 'nothing' });
+  for (const query of outdated.sort((a, b) => b.getObserversCount() - a.getObserversCount()))
+    void queries.invalidateQueries({ predicate: (other) => other === query });
+}
 
 export function BookProvider({ book, children }: { book: Book; children: ReactNode }): ReactNode {
   const [queries] = useState(() => new QueryClient({ defaultOptions: { queries: READS } }));
@@ -34,9 +43,7 @@ export function BookProvider({ book, children }: { book: Book; children: ReactNo
       book.subscribe(({ records }) => {
         // The toast on show may offer an Undo that this change has just ended.
         if (records) hideToast();
-        const queryKey = records ? [] : ['device'];
-        queries.removeQueries({ queryKey, predicate: unwatched });
-        void queries.invalidateQueries({ queryKey, predicate: following });
+        readAgain(queries, records ? [] : ['device']);
       }),
     [book, queries],
   );

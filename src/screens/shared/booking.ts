@@ -68,8 +68,8 @@ export function useBookOnce(): (
       ? t('bookedMany', { count: starts.length })
       : t('bookedFor', { client: name, time });
     const saved = repeat
-      ? await write(bookSeries, { ...draft, id, repeat }, { done })
-      : await write(bookAppointment, { ...draft, id }, { done });
+      ? await write(bookSeries, { ...draft, id, repeat }, { done, adds: true })
+      : await write(bookAppointment, { ...draft, id }, { done, adds: true });
     if (saved) track({ name: 'appointment_created', count: starts.length });
     return saved !== null;
   };

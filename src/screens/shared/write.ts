@@ -16,6 +16,8 @@ interface WriteOptions<Output> {
   done?: string | ((value: Output) => string);
   /** A next step, offered beside Undo. */
   offer?: ToastAction;
+  /** For a write that only adds, and so outdates nothing on screen. */
+  adds?: boolean;
 }
 
 /** Resolves to null after a failure, which the user has by then been told about. */
@@ -56,12 +58,12 @@ export function useWrite(): Write {
   const reportFailure = useReportFailure();
 
   return useCallback(
-    async (command, input, { done, offer } = {}) => {
+    async (command, input, { done, offer, adds } = {}) => {
       const written = await book.write(command, input).catch(reportFailure);
       if (!written) return null;
       const { value, undo } = written;
       // Queues behind the screens' new reads, so the next tap never acts on what they showed before.
-      await book.read(async () => undefined);
+      if (!adds) await book.read(async () => undefined);
       if (done !== undefined) {
         const actions = offer ? [offer] : [];
         if (undo)
