@@ -19,7 +19,7 @@ import { useFormat } from '../shared/shop';
 import { DayMenu } from './day-menu';
 import { useDay, type DayProps } from './use-day';
 
-const ROOM_FOR_CHEVRON = 350;
+const NARROW = 350;
 
 // "Qui., 14 de jan." is too wide for a small phone.
 const tight = (date: string): string => date.replace(/[.,]| de(?= )/g, '');
@@ -28,7 +28,7 @@ export function DayHeader({ day, barberId }: DayProps): ReactNode {
   const t = useText(agendaText);
   const format = useFormat();
   const naming = useNaming();
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const setDay = useSetAgendaDay();
   const bookings = useDay({ day, barberId })?.bookings;
   const count = bookings?.filter(({ status }) => status !== 'cancelled').length;
@@ -42,8 +42,10 @@ export function DayHeader({ day, barberId }: DayProps): ReactNode {
           onPress={async () => setDay((await pickDay(t('goToDay'), day)) ?? day)}
           style={styles.date}
         >
-          <Text variant="title">{tight(naming.date(day))}</Text>
-          {width >= ROOM_FOR_CHEVRON && <Icon glyph={ChevronDown} tone="muted" size={18} />}
+          <Text variant={width / fontScale < NARROW ? 'heading' : 'title'}>
+            {tight(naming.date(day))}
+          </Text>
+          <Icon glyph={ChevronDown} tone="muted" size={18} />
         </Touchable>
         <IconButton icon={ChevronLeft} label={t('previousDay')} onPress={() => setDay(day - 1)} />
         <IconButton icon={ChevronRight} label={t('nextDay')} onPress={() => setDay(day + 1)} />

@@ -54,7 +54,7 @@ function FilterSheet({
 export function Toolbar({ day, barberId, onBarber, view, onView }: ToolbarProps): ReactNode {
   const t = useText(agendaText);
   const { isTeam, barberById } = useShop();
-  const { pressing } = useDayJobs({ day, barberId });
+  const { pressing, others } = useDayJobs({ day, barberId });
   const barber = barberById(barberId ?? '');
 
   return (
@@ -78,7 +78,7 @@ export function Toolbar({ day, barberId, onBarber, view, onView }: ToolbarProps)
                 onPress={() => onView(view === 'week' ? 'columns' : 'week')}
               />
             )}
-            {pressing.map(({ label, onPress }) => (
+            {(pressing.length > 0 ? pressing : others).map(({ label, onPress }) => (
               <Chip key={label} label={label} onPress={onPress} />
             ))}
           </ChipStrip>
