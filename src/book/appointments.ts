@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { totalDuration, totalPrice } from '../domain/lines';
+import { ownLength, totalDuration, totalPrice } from '../domain/lines';
 import { STATUSES, type Appointment, type Line, type Status } from '../domain/model';
 import { Refusal } from '../domain/refusal';
 import { draftSchema, paymentSchema, valid, type Draft } from '../domain/schemas';
@@ -87,7 +87,7 @@ export type Edit = Partial<Draft> & { id: string };
 export async function editAppointment(tx: Tx, { id, ...changes }: Edit): Promise<void> {
   const saved = await getBooking(tx, id);
   if (!saved) throw new Refusal('missing');
-  const lengthMin = saved.lines.length === 0 ? saved.end - saved.start : undefined;
+  const lengthMin = ownLength(saved);
   const { lines, ...fields } = await settle(
     tx,
     { ...saved, client: saved.clientId, lengthMin, ...changes },

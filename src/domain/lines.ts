@@ -1,4 +1,4 @@
-import type { Line, Service, Timing } from './model';
+import type { Booking, Line, Service, Timing } from './model';
 import type { Money } from './money';
 
 /** Takes the snapshot that an appointment keeps. */
@@ -23,3 +23,7 @@ export const totalPrice = (lines: readonly Pick<Line, 'price'>[]): Money =>
 /** `whenEmpty` is the length of an appointment with no service, usually the slot step. */
 export const totalDuration = (lines: readonly Timing[], whenEmpty: number): number =>
   lines.length === 0 ? whenEmpty : lines.reduce((sum, line) => sum + line.durationMin, 0);
+
+/** The length that a booking with no service keeps through an edit. One with services has none of its own. */
+export const ownLength = ({ start, end, lines }: Booking): number | undefined =>
+  lines.length === 0 ? end - start : undefined;

@@ -2,7 +2,7 @@ import RepeatIcon from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 import { searchClients } from '../../book/clients';
 import { clientHabits } from '../../book/habits';
-import { totalPrice } from '../../domain/lines';
+import { ownLength, totalPrice } from '../../domain/lines';
 import type { Booking, ClientSummary, Line } from '../../domain/model';
 import type { Repeat } from '../../domain/repeats';
 import { draftSchema, type Draft } from '../../domain/schemas';
@@ -97,7 +97,7 @@ export function AppointmentForm({ title, initial, saved, onSave }: FormProps): R
   const { values, set } = editor;
   const release = useUnsavedGuard(editor.changed);
   const start = at(values.day, useStartTime(values, saved?.id));
-  const lengthMin = saved?.lines.length === 0 ? saved.end - saved.start : undefined;
+  const lengthMin = saved && ownLength(saved);
   const placement = usePlacement()({ ...values, id: saved?.id, start, lengthMin });
   const editRepeat = (): unknown =>
     openSheet(RepeatSheet, { start, repeat: values.repeat, onChange: (repeat) => set({ repeat }) });

@@ -25,6 +25,16 @@ interface ReadOptions {
   enabled?: boolean;
 }
 
+const cachedRead = <Input, Output>(
+  book: Book,
+  query: Operation<Input, Output>,
+  input: Input,
+  follows?: ReadOptions['follows'],
+): { queryKey: unknown[]; queryFn: () => Promise<Output> } => ({
+  queryKey: [follows ?? 'records', idOf(query), input],
+  queryFn: () => book.read(query, input),
+});
+
 /** The answer of a module-level query, kept current. Undefined until it first arrives. */
 export function useRead<Output>(query: Operation<void, Output>): Output | undefined;
 export function useRead<Input, Output>(
@@ -39,8 +49,7 @@ export function useRead<Input, Output>(
 ): Output | undefined {
   const book = useBook();
   return useQuery({
-    queryKey: [options.follows ?? 'records', idOf(query), input],
-    queryFn: () => book.read(query, input as Input),
+    ...cachedRead(book, query, input as Input, options.follows),
     enabled: options.enabled,
     ...(options.follows === 'nothing' && { gcTime: 0 }),
     placeholderData: options.keepPrevious ? keepPreviousData : undefined,
@@ -54,9 +63,5 @@ export function useReadAhead(): <Input>(
 ) => Promise<void> {
   const book = useBook();
   const queries = useQueryClient();
-  return (query, input) =>
-    queries.prefetchQuery({
-      queryKey: ['records', idOf(query), input],
-      queryFn: () => book.read(query, input),
-    });
+  return (query, input) => queries.prefetchQuery(cachedRead(book, query, input));
 }

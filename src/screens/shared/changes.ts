@@ -1,6 +1,6 @@
 import { editAppointments, setStatus, type Edit } from '../../book/appointments';
 import { followingInSeries } from '../../book/series';
-import { totalDuration } from '../../domain/lines';
+import { ownLength, totalDuration } from '../../domain/lines';
 import type { Booking, Line, Status } from '../../domain/model';
 import { bookingText } from '../../i18n/text/booking';
 import { useText } from '../../i18n/use-text';
@@ -49,7 +49,7 @@ export function useChanges(): Changes {
     lines = booking.lines,
   }: Change): Booking {
     const start = booking.start + by;
-    const bareLength = booking.lines.length === 0 ? booking.end - booking.start : slotStepMin;
+    const bareLength = ownLength(booking) ?? slotStepMin;
     return { ...booking, start, end: start + totalDuration(lines, bareLength), barberId, lines };
   }
 
